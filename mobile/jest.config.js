@@ -1,0 +1,11 @@
+// These packages publish JSX, Flow or ES modules, which Jest cannot load untransformed.
+const UNTRANSPILED_PACKAGES = ['@?react-native[^/]*', '@react-navigation', 'uuid'];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/test/browser/'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testTimeout: 120_000,
+};
