@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, so a new value must invalidate the transform cache.
+  cacheVersion: `TOPSET_SERVER_URL=${process.env.TOPSET_SERVER_URL}`,
+});

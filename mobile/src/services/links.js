@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+
+export const links = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  /** @param {(url: string) => void} listener */
+  subscribe: listener => {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  openUrl: url => Linking.openURL(url),
+};
