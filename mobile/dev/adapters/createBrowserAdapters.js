@@ -1,0 +1,26 @@
+import { clock } from '../../src/services/clock';
+import { lifecycle } from '../../src/services/lifecycle';
+import { connectivity } from './connectivity';
+import DateTimePicker from './DateTimePicker';
+import { dialogs } from './dialogs';
+import { haptics } from './haptics';
+import { keychain } from './keychain';
+import { links } from './links';
+import { storage } from './storage';
+
+export const createBrowserAdapters = () => ({
+  serverUrl: `http://${location.hostname}:${import.meta.env.VITE_SERVER_PORT ?? 8000}`,
+  clock,
+  connectivity,
+  DateTimePicker,
+  dialogs,
+  haptics,
+  keychain,
+  lifecycle,
+  links,
+  safeAreaMetrics: {
+    frame: { x: 0, y: 0, width: innerWidth, height: innerHeight },
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  },
+  storage,
+});

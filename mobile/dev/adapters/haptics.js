@@ -1,0 +1,5 @@
+// A desktop browser has no vibration motor.
+export const haptics = {
+  playImpact: () => {},
+  playSuccess: () => {},
+};

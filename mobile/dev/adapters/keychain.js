@@ -1,0 +1,7 @@
+const KEYCHAIN_KEY = 'keychain';
+
+export const keychain = {
+  readSecret: async () => localStorage.getItem(KEYCHAIN_KEY),
+  writeSecret: async secret => localStorage.setItem(KEYCHAIN_KEY, secret),
+  deleteSecret: async () => localStorage.removeItem(KEYCHAIN_KEY),
+};

@@ -1,0 +1,14 @@
+/** A `CustomEvent` of this type on `window` delivers the URL in its `detail` to the running app. */
+export const LINK_EVENT_TYPE = 'topset:link';
+
+export const links = {
+  getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
+  subscribe: listener => {
+    const handleLink = event => listener(event.detail);
+    addEventListener(LINK_EVENT_TYPE, handleLink);
+    return () => removeEventListener(LINK_EVENT_TYPE, handleLink);
+  },
+  openUrl: async url => {
+    window.open(url, '_blank', 'noopener');
+  },
+};

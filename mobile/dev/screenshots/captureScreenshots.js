@@ -1,0 +1,66 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { startEnvironment } from '../automation/startEnvironment.js';
+import { captureScene } from './captureScene.js';
+import { composeContactSheets } from './composeContactSheets.js';
+import { loadScenes } from './loadScenes.js';
+import { parseOptions } from './parseOptions.js';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../screenshots');
+
+const saveImage = (name, image) => {
+  const imagePath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
+  mkdirSync(path.dirname(imagePath), { recursive: true });
+  writeFileSync(imagePath, image);
+  return imagePath;
+};
+
+const captureFeature = async (environment, { feature, scenes }, variants) => {
+  const captures = [];
+  for (const scene of scenes) {
+    const { images, errors } = await captureScene(environment, scene, variants);
+    const hasFailed = errors.length > 0;
+    console.log(
+      [`${hasFailed ? 'FAILED' : 'ok'} ${feature}/${scene.name}`, ...new Set(errors)].join('\n  '),
+    );
+    if (hasFailed) {
+      process.exitCode = 1;
+    }
+    captures.push({
+      name: scene.name,
+      caption: hasFailed ? `FAILED: ${scene.name}` : scene.name,
+      images,
+    });
+  }
+
+  for (const [variantIndex, variant] of variants.entries()) {
+    const suffix = `${variant.scheme}-${variant.size}`;
+    const screenshots = captures.map(capture => ({
+      ...capture,
+      image: capture.images[variantIndex],
+    }));
+    screenshots.forEach(({ name, image }) => saveImage(`${feature}/${name}-${suffix}`, image));
+    const sheets = await composeContactSheets(environment.browser, screenshots, variant);
+    sheets.forEach((sheet, index) =>
+      console.log(saveImage(`${feature}-${suffix}-${index + 1}`, sheet)),
+    );
+  }
+};
+
+const captureScreenshots = async ({ filters, variants }) => {
+  const sceneGroups = await loadScenes(filters);
+  if (sceneGroups.length === 0) {
+    throw new Error(`No scene matches the filters: ${filters.join(', ')}`);
+  }
+  const environment = await startEnvironment();
+  try {
+    for (const sceneGroup of sceneGroups) {
+      await captureFeature(environment, sceneGroup, variants);
+    }
+  } finally {
+    await environment.stop();
+  }
+};
+
+await captureScreenshots(parseOptions());
