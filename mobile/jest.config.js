@@ -5,7 +5,9 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/test/browser/'],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
   testTimeout: 120_000,
 };

@@ -1,0 +1,1 @@
+export const createFakeHaptics = () => ({ playImpact: jest.fn(), playSuccess: jest.fn() });

@@ -1,0 +1,3 @@
+export { launchSignedInApp, renderApp, signIn, submitSignInForm, terminateApp } from './app';
+export { createDevice } from './device';
+export { setUpServer } from './server';
