@@ -1,0 +1,19 @@
+"""The sample club, with one module per feature. Dates are relative to today."""
+
+from contextlib import aclosing
+
+from sqlmodel import select
+
+from dev.seed.accounts import seed_accounts
+from dev.seed.workouts import seed_workouts
+from topset.core.database import Database
+from topset.core.settings import Settings
+from topset.users.models import User
+
+
+async def seed_database_if_empty(settings: Settings) -> None:
+    async with aclosing(Database(settings.database_url)) as database, database.begin_transaction() as session:
+        if await session.scalar(select(User.id).limit(1)):
+            return
+        club = await seed_accounts(session, settings)
+        await seed_workouts(session, club)

@@ -1,0 +1,16 @@
+from test.fakes.clock import AdjustableClock
+from topset.core.gateways import Gateways
+from topset.core.settings import Settings
+from topset.main import create_app
+
+
+def create_test_app(database_url):
+    """Create the real app with fake gateways and the cheapest bcrypt cost."""
+    settings = Settings(
+        database_url=database_url,
+        secret_key="test-only-secret-key-0123456789abcdef",
+        club_name="Riverside Strength Club",
+        club_time_zone="Europe/Berlin",
+        bcrypt_rounds=4,
+    )
+    return create_app(settings, Gateways(clock=AdjustableClock()))

@@ -1,0 +1,57 @@
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+logger = logging.getLogger(__name__)
+
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+# Every wait has a timeout, so that a cut connection or a held lock cannot occupy the pool indefinitely.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 15_000,
+    "options": "-c statement_timeout=30s -c timezone=UTC",
+}
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Defer a side effect until the transaction of `session` has committed. A rollback discards it."""
+    session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self._engine = create_async_engine(
+            build_driver_url(database_url),
+            connect_args=CONNECTION_PARAMETERS,
+            hide_parameters=True,
+            pool_size=10,
+            max_overflow=0,
+            pool_timeout=10,
+            pool_pre_ping=True,
+        )
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Run one request, job or socket event: commit on exit, roll back on an exception."""
+        async with AsyncSession(self._engine, expire_on_commit=False) as session, session.begin():
+            yield session
+        for callback in session.info.get(AFTER_COMMIT_KEY, []):
+            try:
+                await callback()
+            except Exception:
+                # The write is durable at this point, so the caller must still see success.
+                logger.exception("After-commit callback failed")
+
+    async def aclose(self) -> None:
+        await self._engine.dispose()

@@ -1,0 +1,21 @@
+from zoneinfo import ZoneInfo
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations need."""
+
+    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgresql://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    club_name: str = Field(min_length=1)
+    club_time_zone: ZoneInfo
+    bcrypt_rounds: int = Field(default=12, ge=4, le=20)

@@ -1,0 +1,25 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Field
+
+from topset.core.tables import TableModel
+
+
+class OfflineRecord(TableModel):
+    """Base of the tables that the phone writes through its queue. The phone generates `id` and `updated_at`."""
+
+    id: UUID = Field(primary_key=True)
+    member_id: UUID = Field(foreign_key="users.id")
+    updated_at: datetime
+
+
+class Tombstone(TableModel, table=True):
+    """The time of a record's latest deletion, kept so that an older edit cannot restore the record."""
+
+    __tablename__ = "tombstones"
+
+    member_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    table_name: str = Field(primary_key=True)
+    record_id: UUID = Field(primary_key=True)
+    deleted_at: datetime

@@ -1,0 +1,15 @@
+from uuid import UUID
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from topset.users.models import User
+
+
+async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
+    return (await session.exec(select(User).where(User.email == email))).first()
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialize writes to one user's data until the transaction ends. FOR NO KEY UPDATE blocks no foreign key check."""
+    await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
