@@ -1,0 +1,15 @@
+import AppText from './AppText';
+
+/** A large number followed by its smaller unit. */
+const Quantity = ({ value, unit, variant = 'display', isOnHero = false }) => (
+  <AppText variant={variant} color={isOnHero ? 'onHero' : 'textPrimary'}>
+    {value}
+    {unit ? (
+      <AppText variant="section" color={isOnHero ? 'onHeroSubtle' : 'textSubtle'}>
+        {` ${unit}`}
+      </AppText>
+    ) : null}
+  </AppText>
+);
+
+export default Quantity;
