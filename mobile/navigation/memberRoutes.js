@@ -1,0 +1,29 @@
+import OpenWorkoutBar from '../screens/member/logger/OpenWorkoutBar';
+import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
+import WorkoutLoggerScreen from '../screens/member/logger/WorkoutLoggerScreen';
+import WorkoutNoteScreen from '../screens/member/logger/WorkoutNoteScreen';
+import WorkoutSummaryScreen from '../screens/member/logger/WorkoutSummaryScreen';
+import TrainScreen from '../screens/member/train/TrainScreen';
+import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
+import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
+import { useMemberOfflineData } from '../src/hooks/useMemberOfflineData';
+import AppTabs from './AppTabs';
+
+const TABS = {
+  Train: { component: TrainScreen, icon: 'barbell', path: 'train/:section?' },
+};
+
+const MemberTabs = () => {
+  useMemberOfflineData();
+  return <AppTabs tabs={TABS} accessory={<OpenWorkoutBar />} />;
+};
+
+export const MEMBER_ROUTES = {
+  Tabs: { component: MemberTabs, routes: TABS },
+  WorkoutLogger: { component: WorkoutLoggerScreen, isModal: true },
+  DraftDetails: { component: DraftDetailsScreen },
+  WorkoutSummary: { component: WorkoutSummaryScreen },
+  WorkoutNote: { component: WorkoutNoteScreen },
+  WorkoutLog: { component: WorkoutLogScreen, path: 'logs/:logId' },
+  ExerciseHistory: { component: ExerciseHistoryScreen, path: 'exercises/:exerciseId' },
+};

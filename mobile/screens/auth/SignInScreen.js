@@ -1,0 +1,73 @@
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  BrandMark,
+  Column,
+  FormEmailField,
+  FormPasswordField,
+  FormSubmitButton,
+  InlineNotice,
+  ScreenLayout,
+  ScrollContent,
+} from '../../components';
+import { useAuth } from '../../src/context/AuthContext';
+import { createRequiredParser, parseEmailInput } from '../../src/domain/fieldParsers';
+import { useValidatedForm } from '../../src/hooks/useValidatedForm';
+import { spacing } from '../../src/theme';
+import { createSubmitHandler } from '../../src/utils/formSubmission';
+
+const PARSERS = { email: parseEmailInput, password: createRequiredParser('Enter your password.') };
+
+const ERROR_MESSAGES = {
+  invalid_credentials: 'That email or password isn’t right. Check both and try again.',
+};
+
+const SignInScreen = () => {
+  const { signIn, isSessionExpired } = useAuth();
+  const form = useValidatedForm({ defaultValues: { email: '', password: '' }, parsers: PARSERS });
+  const submitForm = createSubmitHandler(form, signIn, ERROR_MESSAGES);
+
+  return (
+    <ScreenLayout offlineMessage="You’re offline. Signing in needs a connection.">
+      <ScrollContent>
+        <FormProvider {...form}>
+          <Column gap="lg" style={styles.form}>
+            <BrandMark />
+            <Column gap="xs" style={styles.introduction}>
+              <AppText variant="display" role="heading">
+                Topset
+              </AppText>
+              <AppText color="textSubtle">Your club, your coach, your best lifts.</AppText>
+            </Column>
+            {isSessionExpired && (
+              <InlineNotice message="You’ve been signed out. Sign in again; anything not yet synced is safe on this phone." />
+            )}
+            <FormEmailField
+              autoComplete="username"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('password')}
+            />
+            <FormPasswordField
+              name="password"
+              label="Password"
+              autoComplete="current-password"
+              enterKeyHint="go"
+              onSubmitEditing={submitForm}
+            />
+            <FormSubmitButton label="Sign in" onPress={submitForm} />
+          </Column>
+        </FormProvider>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm },
+  introduction: { marginBottom: spacing.lg },
+});
+
+export default SignInScreen;

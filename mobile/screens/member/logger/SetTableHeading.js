@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components';
+import { SET_INPUTS } from '../../../src/domain/workouts/setInputs';
+import { setTableStyles } from './setTableStyles';
+
+const ColumnLabel = ({ style, children }) => (
+  <AppText variant="label" color="textSubtle" align="center" style={style}>
+    {children}
+  </AppText>
+);
+
+const SetTableHeading = ({ unit }) => (
+  <View aria-hidden style={setTableStyles.row}>
+    <ColumnLabel style={setTableStyles.numberColumn}>Set</ColumnLabel>
+    <ColumnLabel style={setTableStyles.previousColumn}>Last time</ColumnLabel>
+    <View style={setTableStyles.inputColumns}>
+      {SET_INPUTS[unit].columns.map(({ name, heading }) => (
+        <ColumnLabel key={name} style={setTableStyles.inputColumn}>
+          {heading}
+        </ColumnLabel>
+      ))}
+    </View>
+    <View style={setTableStyles.checkColumn} />
+  </View>
+);
+
+export default SetTableHeading;

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '../../../src/theme';
+
+/** Column geometry shared by the set table's heading and rows. */
+export const setTableStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+  },
+  numberColumn: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  previousColumn: { flex: 3, paddingRight: spacing.xs },
+  inputColumns: { flex: 5, flexDirection: 'row', gap: spacing.sm },
+  inputColumn: { flex: 1 },
+  checkColumn: { width: sizes.touchTarget, marginLeft: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { ActionButton, ScreenLayout, SegmentedControl, TabHeader } from '../../../components';
+import { useSession } from '../../../src/context/SessionContext';
+import { useStartWorkout } from '../../../src/hooks/workouts/useStartWorkout';
+import PersonalBestList from '../../shared/workouts/PersonalBestList';
+import WorkoutHistoryList from '../../shared/workouts/WorkoutHistoryList';
+
+const SECTIONS = [
+  { value: 'history', label: 'History' },
+  { value: 'bests', label: 'Bests' },
+];
+
+const TrainScreen = ({ navigation, route }) => {
+  const { userId } = useSession();
+  const { startWorkout, startPastWorkout } = useStartWorkout();
+  const section = route.params?.section ?? SECTIONS[0].value;
+
+  return (
+    <ScreenLayout
+      header={
+        <TabHeader
+          title="Train"
+          actions={
+            <ActionButton
+              isCompact
+              variant="tonal"
+              icon="play"
+              label="Start"
+              accessibilityLabel="Start an empty workout"
+              onPress={startWorkout}
+            />
+          }
+        >
+          <SegmentedControl
+            options={SECTIONS}
+            value={section}
+            onChange={value => navigation.setParams({ section: value })}
+          />
+        </TabHeader>
+      }
+    >
+      {section === 'history' && (
+        <WorkoutHistoryList memberId={userId} onLogPastWorkout={startPastWorkout} />
+      )}
+      {section === 'bests' && <PersonalBestList memberId={userId} onStartWorkout={startWorkout} />}
+    </ScreenLayout>
+  );
+};
+
+export default TrainScreen;

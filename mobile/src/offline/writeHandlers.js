@@ -1,0 +1,9 @@
+import { sendWorkoutLogWrite, WORKOUT_LOG_WRITE } from './workouts/workoutLogWrite';
+
+/**
+ * Maps each queue entry type to `(payload, session) => Promise`, which sends the write and applies
+ * the response to the query cache before it resolves.
+ */
+export const WRITE_HANDLERS = {
+  [WORKOUT_LOG_WRITE]: sendWorkoutLogWrite,
+};

@@ -1,0 +1,63 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { createAuthorizedClient } from '../api/httpClient';
+import { createQueryClient } from '../offline/queryClient';
+import {
+  persistQueries,
+  removePersistedQueries,
+  restoreQueries,
+} from '../offline/queryPersistence';
+import { createUserStorage } from '../offline/userStorage';
+import { createPersistedDraftStore } from '../offline/workouts/draftStore';
+import { WRITE_HANDLERS } from '../offline/writeHandlers';
+import { createWriteQueue } from '../offline/writeQueue';
+import { createTokenManager } from './tokenManager';
+
+/** Creates and starts everything that belongs to one signed-in user. It makes no request that it waits for. */
+export const createSession = async ({ adapters, publicApi, credentials, onExpired }) => {
+  const { userId } = credentials;
+  const userStorage = createUserStorage(adapters.storage, userId);
+  const queryClient = createQueryClient();
+  const tokenManager = createTokenManager({
+    publicApi,
+    keychain: adapters.keychain,
+    credentials,
+    onExpired,
+  });
+  const [writeQueue, draftStore] = await Promise.all([
+    createWriteQueue({
+      userStorage,
+      sendEntry: ({ type, payload }) => WRITE_HANDLERS[type](payload, session),
+    }),
+    createPersistedDraftStore(userStorage),
+    restoreQueries(queryClient, userStorage),
+  ]);
+
+  const unsubscribeCallbacks = [
+    persistQueries(queryClient, userStorage),
+    onlineManager.subscribe(writeQueue.flushEntries),
+    focusManager.subscribe(writeQueue.flushEntries),
+  ];
+
+  const session = {
+    userId,
+    adapters,
+    api: createAuthorizedClient(adapters.serverUrl, tokenManager),
+    tokenManager,
+    userStorage,
+    queryClient,
+    writeQueue,
+    draftStore,
+    /** Ends background activity and keeps all stored data. */
+    stop: () => {
+      writeQueue.stop();
+      unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+    },
+    /** Removes the tokens and cached data. The write queue and workout draft await the next sign-in. */
+    removeLocalData: () =>
+      Promise.all([tokenManager.discardTokens(), removePersistedQueries(userStorage)]),
+  };
+
+  writeQueue.start();
+  return session;
+};
