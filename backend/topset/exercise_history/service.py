@@ -4,14 +4,22 @@ from pydantic import TypeAdapter
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from topset.core.bulk_reads import fetch_as_schemas
 from topset.core.fields import Timestamp
 from topset.core.pagination import Paginator
 from topset.exercise_history.models import SeriesPoint, SeriesRevision
-from topset.exercise_history.schemas import HistoryEntryOutput, HistoryEntryPage, SeriesOutput, SeriesRevisionPage
+from topset.exercise_history.schemas import (
+    HistoryEntryOutput,
+    HistoryEntryPage,
+    SeriesOutput,
+    SeriesPointOutput,
+    SeriesRevisionPage,
+)
 from topset.workouts.models import WorkoutLog
 from topset.workouts.sets import get_sets_by_log
 
 POINT_ORDER = (col(SeriesPoint.started_at), col(SeriesPoint.log_id))
+POINT_LIST_TYPE = TypeAdapter(list[SeriesPointOutput])
 HISTORY_PAGINATOR = Paginator(POINT_ORDER, TypeAdapter(tuple[Timestamp, UUID]), page_size=15, is_descending=True)
 REVISION_PAGINATOR = Paginator([col(SeriesRevision.exercise_id)], TypeAdapter(tuple[UUID]), page_size=500)
 
@@ -27,10 +35,9 @@ async def get_series(session: AsyncSession, member_id: UUID, exercise_id: UUID) 
     revision = await session.scalar(
         select(SeriesRevision.revision).filter_by(member_id=member_id, exercise_id=exercise_id)
     )
-    points = await session.exec(
-        select(SeriesPoint).filter_by(member_id=member_id, exercise_id=exercise_id).order_by(*POINT_ORDER)
-    )
-    return SeriesOutput(exercise_id=exercise_id, revision=revision, points=points.all())
+    statement = select(SeriesPoint).filter_by(member_id=member_id, exercise_id=exercise_id)
+    points = await fetch_as_schemas(session, statement, POINT_LIST_TYPE, order_by=("started_at", "log_id"))
+    return SeriesOutput(exercise_id=exercise_id, revision=revision, points=points)
 
 
 async def list_history(

@@ -31,5 +31,5 @@ async def create_exercise(session: AsyncSession, coach_id: UUID, body: ExerciseI
 
 async def get_exercise_units(session: AsyncSession, exercise_ids: Collection[UUID]) -> dict[UUID, ExerciseUnit]:
     """Map each of `exercise_ids` that exists, archived or not, to its unit."""
-    rows = await session.exec(select(Exercise.id, Exercise.unit).where(col(Exercise.id).in_(exercise_ids)))
+    rows = await session.exec(select(Exercise.id, col(Exercise.unit)).where(col(Exercise.id).in_(exercise_ids)))
     return dict(rows.all())

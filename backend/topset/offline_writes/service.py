@@ -54,13 +54,12 @@ async def resolve_deletion(
     record = await _find_record_for_write(session, member, model, record_id)
     if record and record.updated_at > deleted_at:
         return None
-    tombstone = await session.get(Tombstone, (member.id, model.__tablename__, record_id))
+    table_name = str(model.__tablename__)
+    tombstone = await session.get(Tombstone, (member.id, table_name, record_id))
     if tombstone:
         tombstone.deleted_at = max(tombstone.deleted_at, deleted_at)
     else:
-        session.add(
-            Tombstone(member_id=member.id, table_name=model.__tablename__, record_id=record_id, deleted_at=deleted_at)
-        )
+        session.add(Tombstone(member_id=member.id, table_name=table_name, record_id=record_id, deleted_at=deleted_at))
     return record
 
 

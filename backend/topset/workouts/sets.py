@@ -2,10 +2,11 @@ from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import inspect, select
-from sqlmodel import col, delete, insert
+from pydantic import TypeAdapter
+from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from topset.core.bulk_reads import fetch_as_schemas
 from topset.core.errors import FieldError, InvalidInputError
 from topset.exercises.models import ExerciseUnit
 from topset.workouts.models import SetEntry
@@ -13,6 +14,13 @@ from topset.workouts.schemas import SetInput, SetOutput, WorkoutLogOutput
 from topset.workouts.scoring import compute_set_score, convert_score_to_value
 
 REQUIRED_FIELDS = {ExerciseUnit.KG_REPS: "reps", ExerciseUnit.TIME_S: "seconds", ExerciseUnit.DISTANCE_M: "meters"}
+
+
+class StoredSet(SetOutput):
+    log_id: UUID
+
+
+STORED_SET_LIST_TYPE = TypeAdapter(list[StoredSet])
 
 
 def validate_sets(sets: Sequence[SetInput], units: Mapping[UUID, ExerciseUnit]) -> None:
@@ -51,12 +59,10 @@ async def delete_sets(session: AsyncSession, log_id: UUID) -> None:
 async def get_sets_by_log(
     session: AsyncSession, log_ids: Collection[UUID], exercise_id: UUID | None = None
 ) -> dict[UUID, list[SetOutput]]:
-    # A page holds hundreds of sets, and plain rows cost a fraction of ORM instances.
-    statement = select(*inspect(SetEntry).columns).where(col(SetEntry.log_id).in_(log_ids))
+    statement = select(SetEntry).where(col(SetEntry.log_id).in_(log_ids))
     if exercise_id:
         statement = statement.filter_by(exercise_id=exercise_id)
-    connection = await session.connection()
-    sets_by_log = defaultdict(list)
-    for row in await connection.execute(statement.order_by(col(SetEntry.set_index))):
-        sets_by_log[row.log_id].append(SetOutput.model_validate(row._asdict()))
+    sets_by_log: dict[UUID, list[SetOutput]] = defaultdict(list)
+    for entry in await fetch_as_schemas(session, statement, STORED_SET_LIST_TYPE, order_by=("set_index",)):
+        sets_by_log[entry.log_id].append(entry)
     return sets_by_log
