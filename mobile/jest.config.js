@@ -1,3 +1,6 @@
+// Dates in tests must not depend on the machine's time zone.
+process.env.TZ = 'UTC';
+
 // These packages publish JSX, Flow or ES modules, which Jest cannot load untransformed.
 const UNTRANSPILED_PACKAGES = ['@?react-native[^/]*', '@react-navigation', 'uuid'];
 

@@ -27,6 +27,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* React Navigation sets system-ui inline, and no @font-face can replace a generic family. */
+[style*='system-ui'] {
+  font-family: 'BlinkMacSystemFont', sans-serif !important;
+}
+
 #root {
   display: flex;
   height: 100dvh;
@@ -47,6 +52,7 @@ dialog {
   border-radius: 14px;
   outline: none;
   background: light-dark(#f7f7f9, #2a2930);
+  font-size: 15px;
   text-align: center;
 
   &::backdrop {
@@ -66,6 +72,8 @@ dialog {
   }
 
   input {
+    box-sizing: border-box;
+    width: 238px;
     margin-top: 14px;
     padding: 10px;
     border: var(--separator);

@@ -34,6 +34,8 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } },
   },
   build: {
+    // As on a phone, fonts and images must be available offline.
+    assetsInlineLimit: Infinity,
     minify: false,
     reportCompressedSize: false,
     rolldownOptions: { input: `${import.meta.dirname}/app.html` },

@@ -1,7 +1,7 @@
 const QUIET_FRAME_COUNT = 6;
 const MAX_FRAME_COUNT = 60;
 
-const storageStatesByLogin = {};
+const storageStatePromisesByLogin = {};
 
 /** Signs in with all other requests stalled, so that the cache holds nothing but the user. */
 const createStorageState = async (environment, login) => {
@@ -12,7 +12,7 @@ const createStorageState = async (environment, login) => {
     await tools.signIn(login);
     return await page.context().storageState();
   } catch (error) {
-    throw new Error([`Sign-in as ${login} failed`, ...errors].join('\n'), { cause: error });
+    throw new Error([`Sign-in as ${login} failed: ${error.message}`, ...errors].join('\n'));
   } finally {
     await page.close();
   }
@@ -49,9 +49,11 @@ const prepareScene = async ({ link, setUp, prepare }, page, tools) => {
 export const captureScene = async (environment, scene, variants) => {
   const { login } = scene;
   if (login) {
-    storageStatesByLogin[login] ??= await createStorageState(environment, login);
+    storageStatePromisesByLogin[login] ??= createStorageState(environment, login);
   }
-  const { page, tools, errors } = await environment.openPhone(storageStatesByLogin[login]);
+  const { page, tools, errors } = await environment.openPhone(
+    await storageStatePromisesByLogin[login],
+  );
   await prepareScene(scene, page, tools).catch(error => errors.push(error.stack));
 
   const images = [];

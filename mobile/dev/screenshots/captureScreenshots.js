@@ -19,7 +19,9 @@ const saveImage = (name, image) => {
 const captureFeature = async (environment, { feature, scenes }, variants) => {
   const captures = [];
   for (const scene of scenes) {
-    const { images, errors } = await captureScene(environment, scene, variants);
+    const { images, errors } = await captureScene(environment, scene, variants).catch(error => ({
+      errors: [error.stack],
+    }));
     const hasFailed = errors.length > 0;
     console.log(
       [`${hasFailed ? 'FAILED' : 'ok'} ${feature}/${scene.name}`, ...new Set(errors)].join('\n  '),
@@ -27,13 +29,15 @@ const captureFeature = async (environment, { feature, scenes }, variants) => {
     if (hasFailed) {
       process.exitCode = 1;
     }
-    captures.push({
-      name: scene.name,
-      caption: hasFailed ? `FAILED: ${scene.name}` : scene.name,
-      images,
-    });
+    if (images) {
+      const caption = hasFailed ? `FAILED: ${scene.name}` : scene.name;
+      captures.push({ name: scene.name, caption, images });
+    }
   }
+  return captures;
+};
 
+const saveCaptures = async (browser, feature, captures, variants) => {
   for (const [variantIndex, variant] of variants.entries()) {
     const suffix = `${variant.scheme}-${variant.size}`;
     const screenshots = captures.map(capture => ({
@@ -41,7 +45,7 @@ const captureFeature = async (environment, { feature, scenes }, variants) => {
       image: capture.images[variantIndex],
     }));
     screenshots.forEach(({ name, image }) => saveImage(`${feature}/${name}-${suffix}`, image));
-    const sheets = await composeContactSheets(environment.browser, screenshots, variant);
+    const sheets = await composeContactSheets(browser, screenshots, variant);
     sheets.forEach((sheet, index) =>
       console.log(saveImage(`${feature}-${suffix}-${index + 1}`, sheet)),
     );
@@ -56,7 +60,8 @@ const captureScreenshots = async ({ filters, variants }) => {
   const environment = await startEnvironment();
   try {
     for (const sceneGroup of sceneGroups) {
-      await captureFeature(environment, sceneGroup, variants);
+      const captures = await captureFeature(environment, sceneGroup, variants);
+      await saveCaptures(environment.browser, sceneGroup.feature, captures, variants);
     }
   } finally {
     await environment.stop();
