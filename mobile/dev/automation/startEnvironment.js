@@ -16,7 +16,6 @@ export const startEnvironment = async () => {
     startSeededServer(serverPort),
     servePreviewBuild(serverPort),
   ]);
-  const callApi = createApiCaller(server.url);
 
   /** Opens a blank phone-sized page with its own storage. `tools.launchApp` loads the app. */
   const openPhone = async storageState => {
@@ -30,7 +29,7 @@ export const startEnvironment = async () => {
     const tools = {
       ...createNetworkTools(page, server.url),
       ...(await createDeviceTools(page, preview.url)),
-      callApi,
+      callApi: createApiCaller(server.url),
     };
     await tools.setPhoneSize('regular');
     return { page, tools, errors: collectPageErrors(page) };

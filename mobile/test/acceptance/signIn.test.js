@@ -41,7 +41,7 @@ describe('signing in', () => {
 
     await device.goOffline();
     await submitSignInForm(member);
-    expect(await screen.findByText(/connection/i)).toBeOnTheScreen();
+    expect(await screen.findByText(/can’t reach the club/)).toBeOnTheScreen();
 
     await device.goOnline();
     await signIn(member);
