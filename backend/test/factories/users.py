@@ -26,3 +26,8 @@ async def create_user(database, role=Role.MEMBER, membership=None, **overrides):
         if role is Role.MEMBER:
             session.add(Membership(member_id=user.id, **(MEMBERSHIP_DEFAULTS | (membership or {}))))
     return user
+
+
+async def update_user(database, user, **changes):
+    async with database.begin_transaction() as session:
+        (await session.get_one(User, user.id)).sqlmodel_update(changes)

@@ -59,7 +59,7 @@ async def insert_points(
 async def delete_points(session: AsyncSession, log_id: UUID) -> set[UUID]:
     """Delete the points of a log and return their exercise ids."""
     statement = delete(SeriesPoint).filter_by(log_id=log_id).returning(col(SeriesPoint.exercise_id))
-    return set(await session.scalars(statement))
+    return set((await session.exec(statement)).scalars())
 
 
 async def replace_revisions(session: AsyncSession, member_id: UUID, exercise_ids: Collection[UUID]) -> None:

@@ -57,7 +57,7 @@ async def _copy_best_points(
         .where(col(Exercise.id).in_(exercise_ids))
     )
     statement = insert(PersonalBest).from_select([*COPIED_COLUMNS, "achieved_at", "unit"], rows)
-    return (await session.scalars(statement.returning(PersonalBest))).all()
+    return (await session.exec(statement.returning(PersonalBest))).scalars().all()
 
 
 def _list_increases(

@@ -1,0 +1,1 @@
+"""One module per feature. Each exports `CASES`, with at least one `AccessCase` for each of its routes."""

@@ -1,0 +1,86 @@
+import pytest
+
+from dev.databases import create_temporary_database, get_database_name, migrate_database
+from dev.settings import DevSettings
+from test.api_client import ApiClient
+from test.app import create_test_app
+from test.factories.users import create_user
+from topset.users.models import Role
+
+
+@pytest.fixture(scope="session")
+def server_url():
+    return DevSettings().database_url
+
+
+@pytest.fixture(scope="session")
+def template_name(server_url):
+    with create_temporary_database(server_url) as template_url:
+        migrate_database(template_url)
+        yield get_database_name(template_url)
+
+
+@pytest.fixture
+def database_url(server_url, template_name):
+    """A migrated database for one test, cloned from the template."""
+    with create_temporary_database(server_url, template_name) as url:
+        yield url
+
+
+@pytest.fixture
+async def app(database_url):
+    app = create_test_app(database_url)
+    yield app
+    await app.state.database.aclose()
+
+
+@pytest.fixture
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture
+def clock(app):
+    return app.state.gateways.clock
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+def create_client(app, database):
+    """Create a user, with the arguments of `create_user`, and return their signed-in client."""
+
+    async def create_signed_in_client(role=Role.MEMBER, **overrides):
+        return ApiClient(app, await create_user(database, role, **overrides))
+
+    return create_signed_in_client
+
+
+@pytest.fixture
+async def coach(create_client):
+    return await create_client(Role.COACH)
+
+
+@pytest.fixture
+async def member(create_client, coach):
+    """A member who is assigned to `coach`."""
+    return await create_client(coach_id=coach.user.id)
+
+
+@pytest.fixture
+async def staff(create_client):
+    return await create_client(Role.STAFF)
+
+
+@pytest.fixture
+async def exercise_ids(coach):
+    """The catalogue's ids by exercise name."""
+    return {exercise["name"]: exercise["id"] for exercise in await coach.list_items("/exercises")}
+
+
+@pytest.fixture
+def bench_press_id(exercise_ids):
+    return exercise_ids["Bench press"]

@@ -1,0 +1,39 @@
+import pytest
+from pydantic import ValidationError
+
+from topset.main import create_production_app
+
+ENVIRONMENT = {
+    "DATABASE_URL": "postgresql://localhost/topset",
+    "SECRET_KEY": "k" * 32,
+    "CLUB_NAME": "Harbour Gym",
+    "CLUB_TIME_ZONE": "America/Los_Angeles",
+}
+
+
+@pytest.fixture(autouse=True)
+def set_environment(monkeypatch):
+    for name, value in ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
+
+
+def test_production_reads_its_settings_from_the_environment():
+    assert create_production_app().state.settings.club_name == "Harbour Gym"
+
+
+@pytest.mark.parametrize("name", ENVIRONMENT)
+def test_production_refuses_to_start_without_a_setting(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(ValidationError, match=name.lower()):
+        create_production_app()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"), [("DATABASE_URL", "sqlite://"), ("SECRET_KEY", "short"), ("CLUB_TIME_ZONE", "Mars/Olympus")]
+)
+def test_production_refuses_to_start_with_an_invalid_setting(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(ValidationError, match=name.lower()):
+        create_production_app()

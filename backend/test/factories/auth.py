@@ -1,0 +1,13 @@
+from test.factories.users import PASSWORD
+
+
+async def post_login(client, email, password=PASSWORD):
+    return await client.post("/auth/login", json={"email": email, "password": password})
+
+
+async def post_refresh(client, tokens):
+    return await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+
+
+async def get_profile(client, access_token):
+    return await client.get("/me", headers={"Authorization": f"Bearer {access_token}"})
