@@ -13,6 +13,7 @@ export const createDeviceTools = async (page, previewUrl) => {
 
     launchApp: async link => {
       await page.goto(link ? `${previewUrl}?${new URLSearchParams({ link })}` : previewUrl);
+      await page.locator('#root', { hasText: /\S/ }).waitFor();
     },
 
     signIn: async login => {

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 const IDLE_DURATION_MS = 300;
 const IDLE_TIMEOUT_MS = 20_000;
+const RENDER_TIMEOUT_MS = 2000;
 const POLL_INTERVAL_MS = 25;
 
 /**
@@ -35,6 +36,7 @@ export const createNetworkTools = (page, serverUrl) => {
     );
 
   return {
+    answerRequests: (pattern, json) => interceptRequests(pattern, route => route.fulfill({ json })),
     stallRequests: pattern => interceptRequests(pattern, route => settleRequest(route.request())),
     failRequests: pattern => rejectRequests(pattern, 503, 'service_unavailable'),
     denyRequests: pattern => rejectRequests(pattern, 403, 'access_denied'),
@@ -51,6 +53,11 @@ export const createNetworkTools = (page, serverUrl) => {
           throw new Error(`Requests are pending after ${IDLE_TIMEOUT_MS} ms: ${urls.join(', ')}`);
         }
         await setTimeout(POLL_INTERVAL_MS);
+        // A page that is still rendering may not have sent its requests yet.
+        await page.evaluate(
+          timeout => new Promise(resolve => requestIdleCallback(() => resolve(), { timeout })),
+          RENDER_TIMEOUT_MS,
+        );
       }
     },
   };
