@@ -47,6 +47,7 @@ export { default as PressableArea } from './primitives/PressableArea';
 export { default as Quantity } from './primitives/Quantity';
 export { default as SegmentedControl } from './primitives/SegmentedControl';
 export { default as StatusBadge } from './primitives/StatusBadge';
+export { default as UserAvatar } from './primitives/UserAvatar';
 export { default as AccessErrorState } from './states/AccessErrorState';
 export { default as EmptyState } from './states/EmptyState';
 export { default as ErrorState } from './states/ErrorState';

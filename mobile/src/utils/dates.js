@@ -1,18 +1,23 @@
 import moment from 'moment';
 
+const IMPLIED_YEAR_DAYS = 90;
+
+const isYearImplied = date =>
+  moment().isSame(date, 'year') || Math.abs(moment().diff(date, 'days')) < IMPLIED_YEAR_DAYS;
+
 /** Returns the local calendar date of `date` (default: now) as `YYYY-MM-DD`. */
 export const toDateKey = date => moment(date).format('YYYY-MM-DD');
 
 /** "31 Aug 2027" */
 export const formatFullDate = date => moment(date).format('D MMM YYYY');
 
-/** "6 Jan", with the year when it is not the current one. */
+/** "6 Jan", with the year unless it is implied. */
 export const formatShortDate = date =>
-  moment(date).isSame(moment(), 'year') ? moment(date).format('D MMM') : formatFullDate(date);
+  isYearImplied(date) ? moment(date).format('D MMM') : formatFullDate(date);
 
-/** "Sunday 10 January", with the year when it is not the current one. */
+/** "Sunday 10 January", with the year unless it is implied. */
 export const formatLongDate = date =>
-  moment(date).format(moment(date).isSame(moment(), 'year') ? 'dddd D MMMM' : 'dddd D MMMM YYYY');
+  moment(date).format(isYearImplied(date) ? 'dddd D MMMM' : 'dddd D MMMM YYYY');
 
 /** "17:30" */
 export const formatTime = date => moment(date).format('HH:mm');

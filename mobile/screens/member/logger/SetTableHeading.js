@@ -11,7 +11,7 @@ const ColumnLabel = ({ style, children }) => (
 );
 
 const SetTableHeading = ({ unit }) => (
-  <View aria-hidden style={setTableStyles.row}>
+  <View aria-hidden style={[setTableStyles.row, setTableStyles.heading]}>
     <ColumnLabel style={setTableStyles.numberColumn}>Set</ColumnLabel>
     <ColumnLabel style={setTableStyles.previousColumn}>Last time</ColumnLabel>
     <View style={setTableStyles.inputColumns}>

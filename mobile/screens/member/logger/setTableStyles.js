@@ -10,6 +10,7 @@ export const setTableStyles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
+  heading: { marginBottom: spacing.xs },
   numberColumn: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   previousColumn: { flex: 3, paddingRight: spacing.xs },
   inputColumns: { flex: 5, flexDirection: 'row', gap: spacing.sm },

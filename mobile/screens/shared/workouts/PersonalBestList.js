@@ -19,7 +19,7 @@ import ExerciseIcon from './ExerciseIcon';
 import RecordHeroCard from './RecordHeroCard';
 import ResultValue from './ResultValue';
 
-const RECENT_RECORD_DAYS = 14;
+const RECENT_RECORD_DAYS = 10;
 
 const describeSource = ({ metric, best }) =>
   metric === 'est1rm' ? formatSet(best.set) : METRIC_FORMATS[metric].bestLabel;

@@ -13,14 +13,14 @@ import { listLogRecords } from '../../../src/domain/workouts/exerciseProgress';
 import { computeDurationMinutes, getLogTitle } from '../../../src/domain/workouts/logs';
 import { useTrainingProgress } from '../../../src/hooks/workouts/useTrainingProgress';
 import { useWorkoutLogs } from '../../../src/hooks/workouts/useWorkoutLogs';
-import { formatDay, formatMinutes } from '../../../src/utils/dates';
+import { formatDay } from '../../../src/utils/dates';
 import { formatCount } from '../../../src/utils/numbers';
 import RecordCountBadge from './RecordCountBadge';
 
 const WorkoutLogRow = ({ log, recordCount, onPress }) => {
   const details = [
     formatDay(log.startedAt),
-    formatMinutes(computeDurationMinutes(log)),
+    `${computeDurationMinutes(log)} min`,
     formatCount(log.sets.length, 'set'),
   ];
   return (
