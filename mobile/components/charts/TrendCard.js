@@ -51,6 +51,11 @@ const TrendCard = ({ subject, points, formatValue, formatAxisValue, renderHeader
           </AppText>
         </Column>
       )}
+      {points.length === 1 && (
+        <AppText variant="caption" color="textSubtle" align="center">
+          The trend line starts with the next entry.
+        </AppText>
+      )}
       <SegmentedControl options={CHART_RANGES} value={rangeValue} onChange={setRangeValue} />
     </SurfaceCard>
   );

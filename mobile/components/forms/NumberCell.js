@@ -4,7 +4,8 @@ import { StyleSheet, TextInput } from 'react-native';
 import { formatInputValue } from '../../src/domain/numberInput';
 import { radii, sizes, useAppTheme, useThemedStyles } from '../../src/theme';
 
-const MAX_CELL_FONT_SCALE = 1.3;
+const MAX_CELL_FONT_SCALE = 1.15;
+const MAX_FULL_SIZE_LENGTH = 5;
 
 /** A compact numeric input for tables. `value` is a prefilled number or the typed text. */
 const NumberCell = ({
@@ -19,10 +20,11 @@ const NumberCell = ({
   const styles = useThemedStyles(createStyles);
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const text = formatInputValue(value);
   return (
     <TextInput
       aria-label={label}
-      value={formatInputValue(value)}
+      value={text}
       inputMode={isInteger ? 'numeric' : 'decimal'}
       enterKeyHint="done"
       selectTextOnFocus
@@ -33,6 +35,7 @@ const NumberCell = ({
       onBlur={() => setIsFocused(false)}
       style={[
         styles.cell,
+        text.length > MAX_FULL_SIZE_LENGTH && styles.longText,
         isTransparent && styles.transparent,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
@@ -54,11 +57,11 @@ const createStyles = colors =>
       borderRadius: radii.control,
       backgroundColor: colors.surfaceMuted,
       color: colors.textPrimary,
-      fontSize: 17,
+      fontSize: 16,
       fontWeight: '700',
-      fontVariant: ['tabular-nums'],
       textAlign: 'center',
     },
+    longText: { fontSize: 13 },
     transparent: { backgroundColor: colors.transparent },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.danger },

@@ -22,6 +22,7 @@ const beatBenchPressBest = async page => {
   await fillField(page, 'Bench press set 2 weight', '105');
   await fillField(page, 'Bench press set 2 reps', '5');
   await completeSet(page, 'Bench press set 2');
+  await page.mouse.wheel(0, -1000);
 };
 
 const scenes = [

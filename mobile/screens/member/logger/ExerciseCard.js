@@ -65,13 +65,17 @@ const ExerciseCard = ({ entry, index, isLast, progress, logId, startedAt, isLive
           onReplace={onReplace}
         />
       </Row>
-      {isLive && progress?.personalBest && !record && (
+      {isLive && progress?.personalBest && (
         <Row style={styles.inset}>
-          <StatusBadge
-            tone="personalBest"
-            icon="trophy-outline"
-            label={`${formatSetToBeat(progress, getNextSetReps(sets))} beats your best`}
-          />
+          {record ? (
+            <StatusBadge label={`Previous best: ${formatSet(progress.personalBest.set)}`} />
+          ) : (
+            <StatusBadge
+              tone="personalBest"
+              icon="trophy-outline"
+              label={`${formatSetToBeat(progress, getNextSetReps(sets))} beats your best`}
+            />
+          )}
         </Row>
       )}
       <View>

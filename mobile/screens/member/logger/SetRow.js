@@ -77,7 +77,7 @@ const SetRow = ({ exercise, set, index, previousText, recordText }) => {
                 isInvalid={name in visibleErrors}
                 isTransparent={set.isCompleted}
                 onChangeText={text => actions.changeSetInput(exercise.id, set.id, name, text)}
-                style={setTableStyles.inputColumn}
+                style={isInteger ? setTableStyles.integerColumn : setTableStyles.decimalColumn}
               />
             ))}
           </View>

@@ -15,8 +15,11 @@ const SetTableHeading = ({ unit }) => (
     <ColumnLabel style={setTableStyles.numberColumn}>Set</ColumnLabel>
     <ColumnLabel style={setTableStyles.previousColumn}>Last time</ColumnLabel>
     <View style={setTableStyles.inputColumns}>
-      {SET_INPUTS[unit].columns.map(({ name, heading }) => (
-        <ColumnLabel key={name} style={setTableStyles.inputColumn}>
+      {SET_INPUTS[unit].columns.map(({ name, heading, isInteger }) => (
+        <ColumnLabel
+          key={name}
+          style={isInteger ? setTableStyles.integerColumn : setTableStyles.decimalColumn}
+        >
           {heading}
         </ColumnLabel>
       ))}

@@ -13,7 +13,8 @@ export const setTableStyles = StyleSheet.create({
   heading: { marginBottom: spacing.xs },
   numberColumn: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   previousColumn: { flex: 3, paddingRight: spacing.xs },
-  inputColumns: { flex: 5, flexDirection: 'row', gap: spacing.sm },
-  inputColumn: { flex: 1 },
-  checkColumn: { width: sizes.touchTarget, marginLeft: spacing.sm },
+  inputColumns: { flex: 5, flexDirection: 'row', gap: 6 },
+  integerColumn: { flex: 3 },
+  decimalColumn: { flex: 4 },
+  checkColumn: { width: sizes.touchTarget, marginLeft: 6 },
 });

@@ -35,7 +35,7 @@ const ExerciseHistoryScreen = ({ navigation, route }) => {
               <EmptyState
                 icon="analytics-outline"
                 title="No sets logged yet"
-                message="The first finished workout with this exercise starts its chart and sets its first record."
+                message="Finish a workout with this exercise to start its chart and set a record."
                 action={{ label: 'Go back', variant: 'tonal', onPress: navigation.goBack }}
               />
             </ScrollContent>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText, Column, Quantity, Row, StatusBadge, TrendCard } from '../../../../components';
 import {
   formatMetricValue,
@@ -28,22 +30,26 @@ const ProgressChartCard = ({ progress: { exercise, metric, results, best } }) =>
 
   const renderHeader = ({ scrubbedPoint, visiblePoints, range }) => {
     const { value, set, date } = scrubbedPoint ?? best;
+    const source =
+      set.weightKg > 0 ? `${formatSet(set)} · ${formatDayInline(date)}` : formatDay(date);
     return (
       <Column>
-        <AppText variant="label" color="textSubtle">
-          {scrubbedPoint ? label : bestLabel}
-        </AppText>
-        <Quantity {...splitValue(value)} />
-        <Row justify="space-between" isWrapping>
-          <AppText variant="caption" color="textSubtle">
-            {set.weightKg > 0 ? `${formatSet(set)} · ${formatDayInline(date)}` : formatDay(date)}
-          </AppText>
-          {scrubbedPoint?.isRecord ? (
-            <RecordCountBadge />
+        <Row style={styles.labelRow}>
+          <Column isFlexible>
+            <AppText variant="label" color="textSubtle">
+              {scrubbedPoint ? label : bestLabel}
+            </AppText>
+          </Column>
+          {scrubbedPoint ? (
+            scrubbedPoint.isRecord && <RecordCountBadge />
           ) : (
             <TrendBadge metric={metric} results={visiblePoints} range={range} />
           )}
         </Row>
+        <Quantity {...splitValue(value)} />
+        <AppText variant="caption" color="textSubtle">
+          {source}
+        </AppText>
       </Column>
     );
   };
@@ -58,5 +64,10 @@ const ProgressChartCard = ({ progress: { exercise, metric, results, best } }) =>
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // A constant height keeps the chart still while scrubbing changes the label and badge.
+  labelRow: { minHeight: 30 },
+});
 
 export default ProgressChartCard;
