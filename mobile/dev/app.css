@@ -107,3 +107,19 @@ dialog {
     color: light-dark(#c22727, #ff8a80);
   }
 }
+
+.notification-banner {
+  position: fixed;
+  inset: calc(env(safe-area-inset-top) + 8px) 8px auto;
+  display: grid;
+  gap: 2px;
+  width: calc(100% - 16px);
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 20px;
+  background: Canvas;
+  box-shadow: 0 4px 24px rgb(0 0 0 / 30%);
+  color: CanvasText;
+  font-size: 14px;
+  text-align: left;
+}
