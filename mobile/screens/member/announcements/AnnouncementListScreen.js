@@ -24,7 +24,7 @@ const AnnouncementListScreen = () => {
               <EmptyState
                 icon="megaphone-outline"
                 title="No announcements yet"
-                message="When the club has news, you’ll find it here."
+                message="News from your club appears here."
               />
             }
           />

@@ -67,7 +67,7 @@ const AnnouncementScreen = ({ navigation, route }) => {
                 icon="megaphone-outline"
                 tone="neutral"
                 title="No longer available"
-                message="The club has taken this announcement down."
+                message="The club has taken this one down."
                 action={{ label: 'Go back', onPress: navigation.goBack }}
               />
             )}

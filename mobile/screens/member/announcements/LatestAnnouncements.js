@@ -35,7 +35,7 @@ const LatestAnnouncements = () => {
               <ListRow
                 leading={<IconTile icon="megaphone-outline" tone="neutral" />}
                 title="No news yet"
-                subtitle="Announcements from your club appear here."
+                subtitle="Announcements appear here."
               />
             )}
           </RowGroup>
