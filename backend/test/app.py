@@ -1,7 +1,9 @@
 from test.fakes.clock import AdjustableClock
 from topset.core.gateways import Gateways
 from topset.core.settings import Settings
+from topset.core.sockets import SocketGateway
 from topset.main import create_app
+from topset.notifications.gateway import DatabasePushGateway
 
 
 def create_test_app(database_url):
@@ -13,4 +15,5 @@ def create_test_app(database_url):
         club_time_zone="Europe/Berlin",
         bcrypt_rounds=4,
     )
-    return create_app(settings, Gateways(clock=AdjustableClock()))
+    clock, sockets = AdjustableClock(), SocketGateway()
+    return create_app(settings, Gateways(clock=clock, push=DatabasePushGateway(sockets, clock), sockets=sockets))

@@ -5,6 +5,8 @@ from dev.settings import DevSettings
 from test.api_client import ApiClient
 from test.app import create_test_app
 from test.factories.users import create_user
+from test.socket_client import TIMEOUT_SECONDS, SocketClient, serve_app
+from topset.access.tokens import create_access_token
 from topset.users.models import Role
 
 
@@ -57,6 +59,30 @@ def create_client(app, database):
         return ApiClient(app, await create_user(database, role, **overrides))
 
     return create_signed_in_client
+
+
+@pytest.fixture
+async def app_url(app):
+    async with serve_app(app) as url:
+        yield url
+    await app.state.gateways.sockets.server.shutdown()
+
+
+@pytest.fixture
+async def connect_socket(app, app_url, clock):
+    """Open an authenticated `SocketClient` for a user."""
+    clients = []
+
+    async def connect_user(user):
+        client = SocketClient(app)
+        clients.append(client)
+        auth = {"token": create_access_token(user, app.state.settings, clock.get_time())}
+        await client.connect(app_url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS)
+        return client
+
+    yield connect_user
+    for client in clients:
+        await client.disconnect()
 
 
 @pytest.fixture

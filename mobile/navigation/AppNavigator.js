@@ -8,9 +8,10 @@ import { useAppTheme, useThemedStyles } from '../src/theme';
 import { AUTH_ROUTES } from './authRoutes';
 import { MEMBER_ROUTES } from './memberRoutes';
 import NavigationRoot from './NavigationRoot';
+import { STAFF_ROUTES } from './staffRoutes';
 import { usePendingLink } from './usePendingLink';
 
-const ROUTES_BY_ROLE = { member: MEMBER_ROUTES };
+const ROUTES_BY_ROLE = { member: MEMBER_ROUTES, staff: STAFF_ROUTES };
 
 const RoleNavigation = ({ pendingLink }) => {
   const { queryClient } = useSession();

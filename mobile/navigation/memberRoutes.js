@@ -1,3 +1,5 @@
+import AnnouncementListScreen from '../screens/member/announcements/AnnouncementListScreen';
+import AnnouncementScreen from '../screens/member/announcements/AnnouncementScreen';
 import OpenWorkoutBar from '../screens/member/logger/OpenWorkoutBar';
 import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
 import WorkoutLoggerScreen from '../screens/member/logger/WorkoutLoggerScreen';
@@ -20,6 +22,8 @@ const MemberTabs = () => {
 
 export const MEMBER_ROUTES = {
   Tabs: { component: MemberTabs, routes: TABS },
+  Announcements: { component: AnnouncementListScreen, path: 'announcements' },
+  Announcement: { component: AnnouncementScreen, path: 'announcements/:announcementId' },
   WorkoutLogger: { component: WorkoutLoggerScreen, isModal: true },
   DraftDetails: { component: DraftDetailsScreen },
   WorkoutSummary: { component: WorkoutSummaryScreen },

@@ -4,13 +4,16 @@ import { useAdapters } from '../src/context/AdaptersContext';
 
 /** Holds the latest incoming link until a navigator handles it, which can be after sign-in. */
 export const usePendingLink = () => {
-  const { links } = useAdapters();
+  const { links, notifications } = useAdapters();
   const [url, setUrl] = useState(null);
 
   useEffect(() => {
-    links.getInitialUrl().then(initialUrl => setUrl(current => current ?? initialUrl));
-    return links.subscribe(setUrl);
-  }, [links]);
+    const unsubscribeCallbacks = [links, notifications].map(source => {
+      source.getInitialUrl().then(initialUrl => setUrl(current => current ?? initialUrl));
+      return source.subscribe(setUrl);
+    });
+    return () => unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+  }, [links, notifications]);
 
   return { url, clearLink: useCallback(() => setUrl(null), []) };
 };

@@ -5,6 +5,7 @@ from contextlib import aclosing
 from sqlmodel import select
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.announcements import seed_announcements
 from dev.seed.workouts import seed_workouts
 from topset.core.database import Database
 from topset.core.settings import Settings
@@ -17,3 +18,4 @@ async def seed_database_if_empty(settings: Settings) -> None:
             return
         club = await seed_accounts(session, settings)
         await seed_workouts(session, club)
+        await seed_announcements(session, club)

@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 
 from topset.core.clock import Clock
+from topset.core.push import PushGateway
+from topset.core.sockets import SocketGateway
 
 
 @dataclass(frozen=True)
@@ -8,3 +10,5 @@ class Gateways:
     """The external systems that an entry point passes to `create_app`."""
 
     clock: Clock
+    push: PushGateway
+    sockets: SocketGateway

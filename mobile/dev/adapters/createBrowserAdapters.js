@@ -6,6 +6,7 @@ import { dialogs } from './dialogs';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { links } from './links';
+import { notifications } from './notifications';
 import { storage } from './storage';
 
 export const createBrowserAdapters = () => ({
@@ -18,6 +19,7 @@ export const createBrowserAdapters = () => ({
   keychain,
   lifecycle,
   links,
+  notifications,
   safeAreaMetrics: {
     frame: { x: 0, y: 0, width: innerWidth, height: innerHeight },
     insets: { top: 0, right: 0, bottom: 0, left: 0 },

@@ -1,19 +1,18 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { createAuthStore } from '../session/authStore';
+import { getSharedAuth } from '../session/sharedAuth';
 import { useAdapters } from './AdaptersContext';
 
 const AuthContext = createContext(null);
 
 export const AuthProvider = ({ children }) => {
-  const adapters = useAdapters();
-  const [authStore] = useState(() => createAuthStore(adapters));
+  const { authStore, retainSession, releaseSession } = getSharedAuth(useAdapters());
 
   useEffect(() => {
-    authStore.getState().restoreSession();
-    return () => authStore.getState().session?.stop();
-  }, [authStore]);
+    retainSession();
+    return releaseSession;
+  }, [retainSession, releaseSession]);
 
   return <AuthContext value={authStore}>{children}</AuthContext>;
 };

@@ -1,3 +1,7 @@
+import {
+  ANNOUNCEMENT_READ_WRITE,
+  sendAnnouncementReadWrite,
+} from './announcements/announcementReadWrite';
 import { sendWorkoutLogWrite, WORKOUT_LOG_WRITE } from './workouts/workoutLogWrite';
 
 /**
@@ -5,5 +9,6 @@ import { sendWorkoutLogWrite, WORKOUT_LOG_WRITE } from './workouts/workoutLogWri
  * the response to the query cache before it resolves.
  */
 export const WRITE_HANDLERS = {
+  [ANNOUNCEMENT_READ_WRITE]: sendAnnouncementReadWrite,
   [WORKOUT_LOG_WRITE]: sendWorkoutLogWrite,
 };

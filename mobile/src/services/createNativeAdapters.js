@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
+import { createNotifications } from './notifications';
 import { getServerUrl } from './serverUrl';
 import { storage } from './storage';
 
@@ -21,6 +22,7 @@ export const createNativeAdapters = () => ({
   keychain,
   lifecycle,
   links,
+  notifications: createNotifications(),
   safeAreaMetrics: initialWindowMetrics,
   storage,
 });

@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { createAuthorizedClient } from '../api/httpClient';
+import { createSocketClient } from '../api/socketClient';
+import { createNotificationManager } from '../notifications/notificationManager';
 import { createQueryClient } from '../offline/queryClient';
 import {
   persistQueries,
@@ -33,16 +35,30 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     restoreQueries(queryClient, userStorage),
   ]);
 
+  const api = createAuthorizedClient(adapters.serverUrl, tokenManager);
+  const socket = createSocketClient(adapters.serverUrl, tokenManager);
+  const notificationManager = createNotificationManager({ adapters, api, socket, userStorage });
+
+  const resumeUpdates = () => {
+    socket.connect();
+    notificationManager.syncNotifications();
+  };
+
   const unsubscribeCallbacks = [
     persistQueries(queryClient, userStorage),
     onlineManager.subscribe(writeQueue.flushEntries),
     focusManager.subscribe(writeQueue.flushEntries),
+    socket.subscribe('connect', writeQueue.flushEntries),
+    onlineManager.subscribe(isOnline => isOnline && resumeUpdates()),
+    focusManager.subscribe(isFocused => isFocused && resumeUpdates()),
   ];
 
   const session = {
     userId,
     adapters,
-    api: createAuthorizedClient(adapters.serverUrl, tokenManager),
+    api,
+    socket,
+    notificationManager,
     tokenManager,
     userStorage,
     queryClient,
@@ -51,13 +67,20 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     /** Ends background activity and keeps all stored data. */
     stop: () => {
       writeQueue.stop();
+      notificationManager.stop();
+      socket.close();
       unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
     },
     /** Removes the tokens and cached data. The write queue and workout draft await the next sign-in. */
     removeLocalData: () =>
-      Promise.all([tokenManager.discardTokens(), removePersistedQueries(userStorage)]),
+      Promise.all([
+        tokenManager.discardTokens(),
+        removePersistedQueries(userStorage),
+        notificationManager.clearNotifications(),
+      ]),
   };
 
   writeQueue.start();
+  resumeUpdates();
   return session;
 };

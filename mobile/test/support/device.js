@@ -33,6 +33,15 @@ export const createDevice = async server => {
       return dialog;
     });
 
+  const findNotification = title =>
+    waitFor(() => {
+      const notification = adapters.notifications.displayed.find(item => item.title === title);
+      if (!notification) {
+        throw new Error(`No notification with the title "${title}" was displayed`);
+      }
+      return notification;
+    });
+
   return {
     adapters,
     goOffline: () => setOnline(false),
@@ -46,6 +55,11 @@ export const createDevice = async server => {
     setTime: adapters.clock.setTime,
     openLink: async url => {
       await act(async () => adapters.links.receiveUrl(url));
+    },
+    findNotification,
+    tapNotification: async title => {
+      const notification = await findNotification(title);
+      await act(async () => adapters.notifications.tapNotification(notification));
     },
     findDialog,
     answerDialog: async buttonLabel => {

@@ -70,6 +70,9 @@ export const setUpServer = () => {
       return createHttpClient(server.url, { Authorization: `Bearer ${accessToken}` });
     },
 
+    /** Runs every background job once, at the server's time. */
+    runJobs: () => server.client.post('/_test/jobs'),
+
     getTime: clock.getTime,
 
     /** Sets the time of the server and its devices until the test ends. Null is the real time. */
