@@ -1,0 +1,118 @@
+from io import BytesIO
+from random import Random
+
+import pytest
+from PIL import ExifTags, Image
+
+from test.api_client import get_error
+from test.factories.images import build_upload, encode_test_image, list_media_files, upload_avatar
+from topset.core.body_limit import MAX_BODY_BYTES
+from topset.images.schemas import MAX_UPLOAD_BYTES
+from topset.images.service import delete_image, store_image
+
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+
+
+class EndlessUpload:
+    def __init__(self):
+        self.was_read = False
+
+    async def __aiter__(self):
+        self.was_read = True
+        yield b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n'
+        while True:
+            yield b"0" * 65_536
+
+
+def build_camera_photo():
+    """A 4000 x 3000 JPEG with EXIF orientation 6, a GPS tag, and a red block at the stored top left corner."""
+    image = Image.frombytes("L", (4000, 3000), Random(0).randbytes(4000 * 3000)).convert("RGB")
+    image.paste("red", (0, 0, 400, 400))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0)}
+    return encode_test_image(image, exif=exif, quality=60)
+
+
+async def test_camera_photo_is_stored_upright_without_metadata_within_2_mb(member):
+    photo = build_camera_photo()
+
+    content = (await member.get(await upload_avatar(member, photo))).content
+
+    image = Image.open(BytesIO(content))
+    assert len(photo) >= 5_000_000
+    assert len(content) <= 2_000_000
+    assert image.size == (1536, 2048)
+    assert image.getpixel((1500, 30)) == pytest.approx((255, 0, 0), abs=5)
+    assert dict(image.getexif()) == {}
+
+
+async def test_thumbnail_keeps_the_aspect_ratio(member):
+    url = await upload_avatar(member, encode_test_image(Image.new("RGB", (1200, 900))))
+
+    response = await member.get(url, params={"size": "thumbnail"})
+
+    assert Image.open(BytesIO(response.content)).size == (480, 360)
+
+
+REFUSALS = {
+    "text": (lambda: b"not an image", (422, "image_invalid")),
+    "empty": (lambda: b"", (422, "image_invalid")),
+    "truncated": (lambda: encode_test_image(Image.effect_noise((200, 200), 50))[:2000], (422, "image_invalid")),
+    "unsupported format": (lambda: encode_test_image(image_format="TIFF"), (422, "image_invalid")),
+    "pixel limit": (lambda: encode_test_image(Image.new("1", (5001, 5000)), "PNG"), (422, "image_too_many_pixels")),
+    "byte limit": (lambda: bytes(MAX_UPLOAD_BYTES + 1), (413, "payload_too_large")),
+}
+
+
+@pytest.mark.parametrize(("build_content", "expected_error"), REFUSALS.values(), ids=REFUSALS)
+async def test_refused_upload_leaves_no_file(app, member, build_content, expected_error):
+    response = await member.put("/me/avatar", files=build_upload(build_content()))
+
+    assert get_error(response) == expected_error
+    assert list_media_files(app) == []
+
+
+async def test_unauthenticated_upload_is_refused_unread(anonymous_client):
+    upload = EndlessUpload()
+
+    response = await anonymous_client.put("/me/avatar", content=upload, headers=MULTIPART_HEADERS)
+
+    assert (response.status_code, upload.was_read) == (401, False)
+
+
+async def test_upload_that_declares_too_many_bytes_is_refused_unread(member):
+    upload = EndlessUpload()
+    headers = MULTIPART_HEADERS | {"Content-Length": str(MAX_UPLOAD_BYTES + 1)}
+
+    response = await member.put("/me/avatar", content=upload, headers=headers)
+
+    assert (response.status_code, upload.was_read) == (413, False)
+
+
+async def test_endless_upload_is_refused_at_the_limit(member):
+    response = await member.put("/me/avatar", content=EndlessUpload(), headers=MULTIPART_HEADERS)
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+async def test_json_route_beside_an_upload_keeps_the_default_limit(member):
+    assert get_error(await member.patch("/me", json={"name": "a" * MAX_BODY_BYTES})) == (413, "payload_too_large")
+
+
+async def test_rollback_removes_new_files_and_keeps_deleted_ones(app, database):
+    settings = app.state.settings
+    async with database.begin_transaction() as session:
+        image = await store_image(session, settings, BytesIO(encode_test_image()))
+    committed_files = list_media_files(app)
+
+    async def replace_image_and_fail():
+        async with database.begin_transaction() as session:
+            await store_image(session, settings, BytesIO(encode_test_image()))
+            delete_image(session, settings, image.id)
+            raise RuntimeError
+
+    with pytest.raises(RuntimeError):
+        await replace_image_and_fail()
+
+    assert list_media_files(app) == committed_files
