@@ -15,6 +15,7 @@ async def test_profile_holds_the_user_club_and_membership(create_client):
         "emergencyContact": None,
         "avatarUrl": None,
         "coachId": None,
+        "coach": None,
         "createdAt": ANY,
         "club": {"name": "Riverside Strength Club", "timeZone": "Europe/Berlin"},
         "membership": {
@@ -33,3 +34,13 @@ async def test_pass_code_has_32_characters(member):
 
 async def test_coach_has_no_membership(coach):
     assert (await coach.get_json("/me"))["membership"] is None
+
+
+async def test_profile_names_the_assigned_coach(member, coach):
+    profile = await member.get_json("/me")
+
+    assert profile["coach"] == {
+        "id": str(coach.user.id),
+        "name": "Test coach",
+        "avatarUrl": None,
+    }
