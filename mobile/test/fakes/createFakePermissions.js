@@ -1,0 +1,4 @@
+export const createFakePermissions = () => ({
+  requestCamera: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+});
