@@ -1,0 +1,69 @@
+import { FormDateField, FormScreen, FormTextField } from '../../../components';
+import fieldLimits from '../../../src/api/fieldLimits.json';
+import { createTextParser } from '../../../src/domain/fieldParsers';
+import { createPhoneParser } from '../../../src/domain/phoneInput';
+import { useProfileWrites } from '../../../src/hooks/account/useProfileWrites';
+import { useCurrentUser } from '../../../src/hooks/useCurrentUser';
+import { useClubToday } from '../../../src/hooks/useToday';
+import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
+
+const LIMITS = fieldLimits.ProfileInput;
+
+// With a maximum and no minimum, Android's date picker stops at 1970.
+const MIN_BIRTH_DATE = '1900-01-01';
+
+const PARSERS = {
+  name: createTextParser({ ...LIMITS.name, requiredMessage: 'Enter your name.' }),
+  phone: createPhoneParser(LIMITS.phone),
+  emergencyContact: createTextParser(LIMITS.emergencyContact),
+};
+
+const AccountFormScreen = () => {
+  const { name, phone, birthDate, emergencyContact } = useCurrentUser();
+  const { saveProfile } = useProfileWrites();
+  const today = useClubToday();
+  const form = useValidatedForm({
+    defaultValues: { name, phone, birthDate, emergencyContact },
+    parsers: PARSERS,
+  });
+
+  return (
+    <FormScreen title="Personal details" form={form} onSubmit={saveProfile}>
+      <FormTextField
+        name="name"
+        label="Name"
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        name="phone"
+        label="Phone"
+        placeholder="Optional"
+        autoComplete="tel"
+        inputMode="tel"
+      />
+      <FormDateField
+        name="birthDate"
+        label="Birth date"
+        placeholder="Optional"
+        isClearable
+        minimum={MIN_BIRTH_DATE}
+        maximum={today}
+      />
+      <FormTextField
+        name="emergencyContact"
+        label="Emergency contact"
+        placeholder="Name and phone number"
+        hint="Who the club should call if something happens to you."
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </FormScreen>
+  );
+};
+
+export default AccountFormScreen;

@@ -1,0 +1,57 @@
+import {
+  ActionButton,
+  AppHeader,
+  RowGroup,
+  ScreenLayout,
+  ScrollContent,
+  SectionHeading,
+} from '../../../components';
+import { useSignOutAction } from '../../../src/hooks/account/useSignOutAction';
+import { useCurrentUserQuery } from '../../../src/hooks/useCurrentUser';
+import { formatFullDate } from '../../../src/utils/dates';
+import DetailRow from './DetailRow';
+import IdentityCard from './IdentityCard';
+import MembershipSection from './MembershipSection';
+
+const AccountScreen = ({ navigation }) => {
+  const { data: user, refetch } = useCurrentUserQuery();
+  const signOutAction = useSignOutAction();
+
+  return (
+    <ScreenLayout header={<AppHeader title="Profile" />}>
+      <ScrollContent onRefresh={refetch}>
+        <IdentityCard user={user} />
+        <SectionHeading
+          title="Personal details"
+          action={{
+            label: 'Edit',
+            accessibilityLabel: 'Edit personal details',
+            onPress: () => navigation.navigate('AccountForm'),
+          }}
+        />
+        <RowGroup>
+          <DetailRow icon="call-outline" label="Phone" value={user.phone} />
+          <DetailRow
+            icon="gift-outline"
+            label="Birth date"
+            value={user.birthDate && formatFullDate(user.birthDate)}
+          />
+          <DetailRow
+            icon="medkit-outline"
+            label="Emergency contact"
+            value={user.emergencyContact}
+          />
+        </RowGroup>
+        {user.membership && <MembershipSection user={user} />}
+        <ActionButton
+          variant="danger"
+          icon="log-out-outline"
+          label="Sign out"
+          onPress={signOutAction.run}
+        />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+};
+
+export default AccountScreen;
