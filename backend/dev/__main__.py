@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+from tempfile import TemporaryDirectory
 
 import uvicorn
 
@@ -26,8 +27,8 @@ def main() -> None:
     exit_on_sigterm()
     settings = DevSettings()
     if arguments.temporary_database:
-        with create_temporary_database(settings.database_url) as database_url:
-            run_server(DevSettings(database_url=database_url))
+        with create_temporary_database(settings.database_url) as database_url, TemporaryDirectory() as media_directory:
+            run_server(DevSettings(database_url=database_url, media_directory=media_directory))
     else:
         create_database_if_absent(settings.database_url)
         run_server(settings)

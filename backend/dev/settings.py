@@ -1,3 +1,4 @@
+from pathlib import Path
 from zoneinfo import ZoneInfo
 
 from pydantic import Field, SecretStr
@@ -12,6 +13,7 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
     club_name: str = "Riverside Strength Club"
     club_time_zone: ZoneInfo = ZoneInfo("Europe/Berlin")
+    media_directory: Path = Path(__file__).parent.parent / ".media"
     # HOST=0.0.0.0 exposes the server, test logins included, to a phone on the same network.
     host: str = "127.0.0.1"
     port: int = 8000

@@ -8,6 +8,7 @@ import os
 import socket
 import sys
 import threading
+from tempfile import TemporaryDirectory
 
 import uvicorn
 
@@ -26,8 +27,8 @@ def stop_when_stdin_closes(server):
     server.should_exit = True
 
 
-def run_server(database_url):
-    app = create_test_app(database_url)
+def run_server(database_url, media_directory):
+    app = create_test_app(database_url, media_directory)
     for module in import_submodules(control_routes).values():
         app.include_router(module.router, prefix="/_test")
     # The long keep-alive timeout prevents closing a connection just as Node reuses it.
@@ -42,9 +43,9 @@ def run_server(database_url):
 
 def main():
     exit_on_sigterm()
-    with create_temporary_database(DevSettings().database_url) as database_url:
+    with create_temporary_database(DevSettings().database_url) as database_url, TemporaryDirectory() as media_directory:
         migrate_database(database_url)
-        run_server(database_url)
+        run_server(database_url, media_directory)
 
 
 if __name__ == "__main__":

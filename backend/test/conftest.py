@@ -30,8 +30,8 @@ def database_url(server_url, template_name):
 
 
 @pytest.fixture
-async def app(database_url):
-    app = create_test_app(database_url)
+async def app(database_url, tmp_path):
+    app = create_test_app(database_url, tmp_path)
     yield app
     await app.state.database.aclose()
 

@@ -5,7 +5,10 @@ import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
 import WorkoutLoggerScreen from '../screens/member/logger/WorkoutLoggerScreen';
 import WorkoutNoteScreen from '../screens/member/logger/WorkoutNoteScreen';
 import WorkoutSummaryScreen from '../screens/member/logger/WorkoutSummaryScreen';
+import PassScreen from '../screens/member/pass/PassScreen';
 import TrainScreen from '../screens/member/train/TrainScreen';
+import AccountFormScreen from '../screens/shared/account/AccountFormScreen';
+import AccountScreen from '../screens/shared/account/AccountScreen';
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
 import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
 import { useMemberOfflineData } from '../src/hooks/useMemberOfflineData';
@@ -24,6 +27,9 @@ export const MEMBER_ROUTES = {
   Tabs: { component: MemberTabs, routes: TABS },
   Announcements: { component: AnnouncementListScreen, path: 'announcements' },
   Announcement: { component: AnnouncementScreen, path: 'announcements/:announcementId' },
+  Pass: { component: PassScreen, isModal: true, path: 'pass' },
+  Account: { component: AccountScreen, path: 'account' },
+  AccountForm: { component: AccountFormScreen },
   WorkoutLogger: { component: WorkoutLoggerScreen, isModal: true },
   DraftDetails: { component: DraftDetailsScreen },
   WorkoutSummary: { component: WorkoutSummaryScreen },

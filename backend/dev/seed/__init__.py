@@ -6,6 +6,7 @@ from sqlmodel import select
 
 from dev.seed.accounts import seed_accounts
 from dev.seed.announcements import seed_announcements
+from dev.seed.avatars import seed_avatars
 from dev.seed.workouts import seed_workouts
 from topset.core.database import Database
 from topset.core.settings import Settings
@@ -17,5 +18,6 @@ async def seed_database_if_empty(settings: Settings) -> None:
         if await session.scalar(select(User.id).limit(1)):
             return
         club = await seed_accounts(session, settings)
+        await seed_avatars(session, settings, club)
         await seed_workouts(session, club)
         await seed_announcements(session, club)

@@ -8,6 +8,7 @@ ENVIRONMENT = {
     "SECRET_KEY": "k" * 32,
     "CLUB_NAME": "Harbour Gym",
     "CLUB_TIME_ZONE": "America/Los_Angeles",
+    "MEDIA_DIRECTORY": "/var/lib/topset/media",
 }
 
 

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 logger = logging.getLogger(__name__)
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+AFTER_ROLLBACK_KEY = "after_rollback_callbacks"
 
 # Every wait has a timeout, so that a cut connection or a held lock cannot occupy the pool indefinitely.
 CONNECTION_PARAMETERS = {
@@ -29,6 +30,20 @@ def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[obj
     session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
+def run_after_rollback(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Undo a side effect if the transaction of `session` does not commit."""
+    session.info.setdefault(AFTER_ROLLBACK_KEY, []).append(callback)
+
+
+async def run_callbacks(session: AsyncSession, key: str) -> None:
+    for callback in session.info.get(key, []):
+        try:
+            await callback()
+        except Exception:
+            # The transaction has ended at this point, so the caller must still see its outcome.
+            logger.exception("A callback in %s failed", key)
+
+
 class Database:
     def __init__(self, database_url: str) -> None:
         self._engine = create_async_engine(
@@ -44,14 +59,14 @@ class Database:
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Run one request, job or socket event: commit on exit, roll back on an exception."""
-        async with AsyncSession(self._engine, expire_on_commit=False) as session, session.begin():
-            yield session
-        for callback in session.info.get(AFTER_COMMIT_KEY, []):
-            try:
-                await callback()
-            except Exception:
-                # The write is durable at this point, so the caller must still see success.
-                logger.exception("After-commit callback failed")
+        session = AsyncSession(self._engine, expire_on_commit=False)
+        try:
+            async with session, session.begin():
+                yield session
+        except BaseException:
+            await run_callbacks(session, AFTER_ROLLBACK_KEY)
+            raise
+        await run_callbacks(session, AFTER_COMMIT_KEY)
 
     async def aclose(self) -> None:
         await self._engine.dispose()

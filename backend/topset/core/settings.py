@@ -1,3 +1,4 @@
+from pathlib import Path
 from zoneinfo import ZoneInfo
 
 from pydantic import Field, SecretStr
@@ -18,4 +19,5 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     club_name: str = Field(min_length=1)
     club_time_zone: ZoneInfo
+    media_directory: Path
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)

@@ -12,6 +12,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const createAxiosInstance = baseURL =>
   axios.create({
     baseURL,
+    // Image URLs come from responses, and the access token must never go to another host.
+    allowAbsoluteUrls: false,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });

@@ -1,10 +1,13 @@
 import { useSession } from '../context/SessionContext';
+import { useAvatarUri } from './images/useImageUri';
+import { useCurrentUser } from './useCurrentUser';
 import { useTrainingProgress } from './workouts/useTrainingProgress';
 import { useWorkoutLogs } from './workouts/useWorkoutLogs';
 
 /** Observes everything that must open offline, so that it is cached before its screen is visited. */
 export const useMemberOfflineData = () => {
   const { userId } = useSession();
+  useAvatarUri(useCurrentUser());
   useTrainingProgress(userId);
   useWorkoutLogs(userId);
 };

@@ -3,6 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createAuthorizedClient } from '../api/httpClient';
 import { createSocketClient } from '../api/socketClient';
 import { createNotificationManager } from '../notifications/notificationManager';
+import { createImageCache } from '../offline/images/imageCache';
+import { createQueuedImages } from '../offline/images/queuedImages';
 import { createQueryClient } from '../offline/queryClient';
 import {
   persistQueries,
@@ -26,6 +28,8 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     credentials,
     onExpired,
   });
+  const api = createAuthorizedClient(adapters.serverUrl, tokenManager);
+  const imageCache = createImageCache({ api, files: adapters.files, userId });
   const [writeQueue, draftStore] = await Promise.all([
     createWriteQueue({
       userStorage,
@@ -35,7 +39,6 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     restoreQueries(queryClient, userStorage),
   ]);
 
-  const api = createAuthorizedClient(adapters.serverUrl, tokenManager);
   const socket = createSocketClient(adapters.serverUrl, tokenManager);
   const notificationManager = createNotificationManager({ adapters, api, socket, userStorage });
 
@@ -64,6 +67,8 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     queryClient,
     writeQueue,
     draftStore,
+    imageCache,
+    queuedImages: createQueuedImages({ files: adapters.files, userId }),
     /** Ends background activity and keeps all stored data. */
     stop: () => {
       writeQueue.stop();
@@ -77,6 +82,7 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
         tokenManager.discardTokens(),
         removePersistedQueries(userStorage),
         notificationManager.clearNotifications(),
+        imageCache.clearImages(),
       ]),
   };
 

@@ -22,7 +22,10 @@ const buildQueueWarning = queuedCount => ({
 export const useSignOutAction = () => {
   const { signOut } = useAuth();
   const { writeQueue } = useSession();
-  const queuedCount = useStore(writeQueue.store, state => state.entries.length);
+  const queuedCount = useStore(
+    writeQueue.store,
+    state => state.entries.filter(entry => entry.type !== ANNOUNCEMENT_READ_WRITE).length,
+  );
   return useAsyncAction({
     action: signOut,
     confirmation: queuedCount > 0 ? buildQueueWarning(queuedCount) : CONFIRMATION,
