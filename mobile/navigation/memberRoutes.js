@@ -1,5 +1,6 @@
 import AnnouncementListScreen from '../screens/member/announcements/AnnouncementListScreen';
 import AnnouncementScreen from '../screens/member/announcements/AnnouncementScreen';
+import MemberHomeScreen from '../screens/member/home/MemberHomeScreen';
 import OpenWorkoutBar from '../screens/member/logger/OpenWorkoutBar';
 import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
 import WorkoutLoggerScreen from '../screens/member/logger/WorkoutLoggerScreen';
@@ -7,14 +8,14 @@ import WorkoutNoteScreen from '../screens/member/logger/WorkoutNoteScreen';
 import WorkoutSummaryScreen from '../screens/member/logger/WorkoutSummaryScreen';
 import PassScreen from '../screens/member/pass/PassScreen';
 import TrainScreen from '../screens/member/train/TrainScreen';
-import AccountFormScreen from '../screens/shared/account/AccountFormScreen';
-import AccountScreen from '../screens/shared/account/AccountScreen';
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
 import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
 import { useMemberOfflineData } from '../src/hooks/useMemberOfflineData';
+import { ACCOUNT_ROUTES } from './accountRoutes';
 import AppTabs from './AppTabs';
 
 const TABS = {
+  Home: { component: MemberHomeScreen, icon: 'home', path: 'home' },
   Train: { component: TrainScreen, icon: 'barbell', path: 'train/:section?' },
 };
 
@@ -28,8 +29,7 @@ export const MEMBER_ROUTES = {
   Announcements: { component: AnnouncementListScreen, path: 'announcements' },
   Announcement: { component: AnnouncementScreen, path: 'announcements/:announcementId' },
   Pass: { component: PassScreen, isModal: true, path: 'pass' },
-  Account: { component: AccountScreen, path: 'account' },
-  AccountForm: { component: AccountFormScreen },
+  ...ACCOUNT_ROUTES,
   WorkoutLogger: { component: WorkoutLoggerScreen, isModal: true },
   DraftDetails: { component: DraftDetailsScreen },
   WorkoutSummary: { component: WorkoutSummaryScreen },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../src/theme';
 import AppText from '../primitives/AppText';
@@ -8,25 +8,19 @@ import Row from './Row';
 /** The large header of a tab's root screen. `children` stay pinned below the title. */
 const TabHeader = ({ title, overline, actions, children }) => (
   <Column gap="md" style={styles.header}>
-    <Row style={styles.titleRow}>
-      <Column isFlexible>
-        {overline ? (
-          <AppText variant="label" color="textSubtle" numberOfLines={1}>
-            {overline}
-          </AppText>
-        ) : null}
-        <AppText
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
-        >
+    <View>
+      {overline ? (
+        <AppText variant="label" color="textSubtle">
+          {overline}
+        </AppText>
+      ) : null}
+      <Row style={styles.titleRow}>
+        <AppText variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6} style={styles.title}>
           {title}
         </AppText>
-      </Column>
-      {actions}
-    </Row>
+        {actions}
+      </Row>
+    </View>
     {children}
   </Column>
 );
@@ -34,6 +28,7 @@ const TabHeader = ({ title, overline, actions, children }) => (
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   titleRow: { minHeight: sizes.touchTarget },
+  title: { flex: 1 },
 });
 
 export default TabHeader;

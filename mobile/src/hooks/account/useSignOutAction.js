@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { useAuth } from '../../context/AuthContext';
 import { useSession } from '../../context/SessionContext';
+import { ANNOUNCEMENT_READ_WRITE } from '../../offline/announcements/announcementReadWrite';
 import { useAsyncAction } from '../useAsyncAction';
 
 const CONFIRMATION = {

@@ -1,0 +1,8 @@
+import AccountFormScreen from '../screens/shared/account/AccountFormScreen';
+import AccountScreen from '../screens/shared/account/AccountScreen';
+
+/** The routes that every role has. */
+export const ACCOUNT_ROUTES = {
+  Account: { component: AccountScreen, path: 'account' },
+  AccountForm: { component: AccountFormScreen },
+};
