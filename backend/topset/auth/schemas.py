@@ -16,6 +16,7 @@ def check_password_size(password: str) -> str:
 
 
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_BYTES), AfterValidator(check_password_size)]
+NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_BYTES), AfterValidator(check_password_size)]
 
 
 class LoginInput(Schema):

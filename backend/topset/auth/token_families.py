@@ -11,7 +11,7 @@ from topset.auth.models import TokenFamily
 from topset.auth.schemas import TokenPairOutput
 from topset.core.errors import InvalidTokenError
 from topset.core.settings import Settings
-from topset.users.models import User
+from topset.users.models import User, generate_auth_subject
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
@@ -61,3 +61,9 @@ async def revoke_token_family(session: AsyncSession, token: str, settings: Setti
         # An invalid token grants nothing, so there is nothing to revoke.
         return
     await session.exec(delete(TokenFamily).filter_by(id=claims.family_id))
+
+
+async def revoke_user_tokens(session: AsyncSession, user: User) -> None:
+    """Invalidate every access and refresh token of `user`, which signs out all their devices."""
+    await session.exec(delete(TokenFamily).filter_by(user_id=user.id))
+    user.auth_subject = generate_auth_subject()

@@ -28,6 +28,6 @@ class Membership(TableModel, table=True):
     member_id: UUID = Field(foreign_key="users.id", unique=True)
     plan_name: str
     start_date: date
-    end_date: date | None = None
+    end_date: date | None = Field(default=None, index=True)
     status: MembershipStatus = Field(sa_column=build_enum_column(MembershipStatus))
     pass_code: str = Field(default_factory=generate_pass_code, max_length=PASS_CODE_LENGTH, unique=True)
