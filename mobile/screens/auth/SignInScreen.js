@@ -9,6 +9,8 @@ import {
   FormPasswordField,
   FormSubmitButton,
   InlineNotice,
+  LinkButton,
+  Row,
   ScreenLayout,
   ScrollContent,
 } from '../../components';
@@ -24,7 +26,7 @@ const ERROR_MESSAGES = {
   invalid_credentials: 'That email or password isn’t right. Check both and try again.',
 };
 
-const SignInScreen = () => {
+const SignInScreen = ({ navigation }) => {
   const { signIn, isSessionExpired } = useAuth();
   const form = useValidatedForm({ defaultValues: { email: '', password: '' }, parsers: PARSERS });
   const submitForm = createSubmitHandler(form, signIn, ERROR_MESSAGES);
@@ -50,16 +52,32 @@ const SignInScreen = () => {
               submitBehavior="submit"
               onSubmitEditing={() => form.setFocus('password')}
             />
-            <FormPasswordField
-              name="password"
-              label="Password"
-              autoComplete="current-password"
-              enterKeyHint="go"
-              onSubmitEditing={submitForm}
-            />
+            <Column>
+              <FormPasswordField
+                name="password"
+                label="Password"
+                autoComplete="current-password"
+                enterKeyHint="go"
+                onSubmitEditing={submitForm}
+              />
+              <LinkButton
+                label="Forgot your password?"
+                onPress={() =>
+                  navigation.navigate('PasswordReset', { email: form.getValues('email') })
+                }
+                style={styles.resetLink}
+              />
+            </Column>
             <FormSubmitButton label="Sign in" onPress={submitForm} />
           </Column>
         </FormProvider>
+        <Row gap="xs" justify="center" isWrapping>
+          <AppText color="textSubtle">New to the club?</AppText>
+          <LinkButton
+            label="Use your invitation"
+            onPress={() => navigation.navigate('SetPassword')}
+          />
+        </Row>
       </ScrollContent>
     </ScreenLayout>
   );
@@ -68,6 +86,7 @@ const SignInScreen = () => {
 const styles = StyleSheet.create({
   form: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm },
   introduction: { marginBottom: spacing.lg },
+  resetLink: { alignSelf: 'flex-end' },
 });
 
 export default SignInScreen;

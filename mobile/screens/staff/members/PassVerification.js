@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  ActionButton,
+  InlineNotice,
+  QueryBoundary,
+  ScrollContent,
+  SurfaceCard,
+} from '../../../components';
+import { formatMembershipSummary } from '../../../src/domain/accounts/formatting';
+import { useClubToday } from '../../../src/hooks/useToday';
+import AccountIdentity from './AccountIdentity';
+import PassVerdict from './PassVerdict';
+
+const PassVerification = ({ query, onDismiss }) => {
+  const navigation = useNavigation();
+  const today = useClubToday();
+
+  return (
+    <QueryBoundary
+      query={query}
+      subject="this pass"
+      skeleton={{ cardHeights: [88, 130], rowCount: 0 }}
+    >
+      {({ isValid, reason, member }) => (
+        <ScrollContent>
+          <PassVerdict isValid={isValid} reason={reason} />
+          {member && (
+            <SurfaceCard onPress={() => navigation.navigate('MemberDetail', { userId: member.id })}>
+              <AccountIdentity
+                account={member}
+                subtitle={formatMembershipSummary(member.membership, today)}
+                photoSize={96}
+              />
+            </SurfaceCard>
+          )}
+          <InlineNotice icon="scan" message="Ready for the next scan." />
+          <ActionButton variant="tonal" label="Back to members" onPress={onDismiss} />
+        </ScrollContent>
+      )}
+    </QueryBoundary>
+  );
+};
+
+export default PassVerification;
