@@ -23,6 +23,8 @@ async def list_names(staff, **params):
         ("user0@EXAMPLE", ["Tomás Barros"]),
         ("soren oneill", ["Søren O'Neill"]),
         ("o\u2019neill", ["Søren O'Neill"]),
+        ("ba", ["back\\slash", "Tomás Barros"]),
+        ("s", ["Søren O'Neill"]),
         ("%", ["100% Ana"]),
         ("_", ["ana_b"]),
         ("\\", ["back\\slash"]),

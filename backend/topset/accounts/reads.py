@@ -1,7 +1,10 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid, any_, literal
+from sqlalchemy.orm import Bundle
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,6 +13,18 @@ from topset.core.errors import NotFoundError
 from topset.memberships.models import Membership
 from topset.password_codes.models import PasswordCode
 from topset.users.models import User
+
+# Plain rows, because ORM instances would dominate the time of a search.
+USER_COLUMNS: Bundle[Any] = Bundle(
+    "user", col(User.id), col(User.name), col(User.avatar_url), col(User.role), col(User.email), col(User.is_active)
+)
+MEMBERSHIP_COLUMNS: Bundle[Any] = Bundle(
+    "membership",
+    col(Membership.plan_name),
+    col(Membership.start_date),
+    col(Membership.end_date),
+    col(Membership.status),
+)
 
 
 def build_invitation(code: PasswordCode | None, now: datetime) -> InvitationOutput:
@@ -24,20 +39,20 @@ async def summarize_accounts(
 ) -> list[AccountSummaryOutput]:
     """Return the accounts of `user_ids`, ordered by name."""
     rows = await session.exec(
-        select(User, Membership, PasswordCode)
+        select(USER_COLUMNS, MEMBERSHIP_COLUMNS, col(User.password_hash).is_(None), PasswordCode)
         .select_from(User)
         .outerjoin(Membership)
         .outerjoin(PasswordCode)
-        .where(col(User.id).in_(user_ids))
+        .where(col(User.id) == any_(literal(user_ids, ARRAY(Uuid))))
         .order_by(col(User.search_text), col(User.id))
     )
     return [
         AccountSummaryOutput(
-            **user.model_dump(),
-            membership=membership,
-            invitation=build_invitation(code, now) if user.password_hash is None else None,
+            **user._asdict(),
+            membership=membership if membership.status else None,
+            invitation=build_invitation(code, now) if is_pending else None,
         )
-        for user, membership, code in rows
+        for user, membership, is_pending, code in rows
     ]
 
 

@@ -1,3 +1,4 @@
+import re
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -5,7 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, String
 from sqlalchemy.orm import Bundle
-from sqlmodel import and_, col, func, not_, select
+from sqlmodel import and_, col, func, not_, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from topset.accounts.reads import summarize_accounts
@@ -16,6 +17,7 @@ from topset.memberships.models import Membership
 from topset.memberships.service import build_valid_pass_condition
 from topset.users.models import Role, User
 
+SHORT_LATIN_WORD = re.compile(r"[0-9A-Za-z\u00c0-\u024f]{1,2}")
 ENDING_SOON_PERIOD = timedelta(days=14)
 ACCOUNT_PAGINATOR = Paginator([col(User.search_text), col(User.id)], TypeAdapter(tuple[Text, UUID]), page_size=20)
 
@@ -41,7 +43,11 @@ def build_filter_condition(account_filter: AccountFilter, today: date) -> Column
 def build_word_condition(word: str) -> ColumnElement[bool]:
     # Escaping follows folding, which turns full-width characters into LIKE wildcards.
     escaped_word = func.regexp_replace(func.fold_text(word), r"[%_\\]", r"\\\&", "g", type_=String)
-    return col(User.search_text).contains(escaped_word)
+    search_text = col(User.search_text)
+    if SHORT_LATIN_WORD.fullmatch(word):
+        # The trigram index can find one or two letters only at the start of a word.
+        return or_(search_text.startswith(escaped_word), search_text.contains(" " + escaped_word))
+    return search_text.contains(escaped_word)
 
 
 async def search_accounts(
