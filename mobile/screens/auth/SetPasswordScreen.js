@@ -40,7 +40,7 @@ const getIntroduction = ({ code, email }) => {
     icon: 'lock-closed',
     title: 'Choose a password',
     message: code
-      ? 'Your code is filled in. Pick a password and you’re in.'
+      ? 'Your code is already filled in.'
       : 'Enter the code from the club’s email, then pick a password.',
   };
 };

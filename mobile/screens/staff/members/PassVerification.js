@@ -16,6 +16,12 @@ const PassVerification = ({ query, onDismiss }) => {
   const navigation = useNavigation();
   const today = useClubToday();
 
+  const openAccount = userId => {
+    // An edit of the account would make the verdict stale.
+    onDismiss();
+    navigation.navigate('MemberDetail', { userId });
+  };
+
   return (
     <QueryBoundary
       query={query}
@@ -26,7 +32,7 @@ const PassVerification = ({ query, onDismiss }) => {
         <ScrollContent>
           <PassVerdict isValid={isValid} reason={reason} />
           {member && (
-            <SurfaceCard onPress={() => navigation.navigate('MemberDetail', { userId: member.id })}>
+            <SurfaceCard onPress={() => openAccount(member.id)}>
               <AccountIdentity
                 account={member}
                 subtitle={formatMembershipSummary(member.membership, today)}

@@ -20,17 +20,15 @@ const formatMembershipEnd = (endDate, today) => {
   return `ends ${['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`}`;
 };
 
-/** "Monthly · ends in 4 days" */
+/** "Monthly · ends in 4 days". No-break spaces keep the second part on one line. */
 export const formatMembershipSummary = ({ planName, endDate }, today) =>
-  `${planName} · ${formatMembershipEnd(endDate, today)}`;
+  `${planName} · ${formatMembershipEnd(endDate, today).replaceAll(' ', '\u00a0')}`;
 
-export const formatAccountSummary = ({ role, email, isActive, membership, invitation }, today) => {
+export const formatAccountSummary = ({ role, isActive, membership, invitation }, today) => {
   if (isActive && invitation) {
     return invitation.sentAt
       ? `Invited ${formatDayInline(invitation.sentAt)}`
       : 'Resend the invitation';
   }
-  return membership
-    ? formatMembershipSummary(membership, today)
-    : `${ROLE_LABELS[role]} · ${email}`;
+  return membership ? formatMembershipSummary(membership, today) : ROLE_LABELS[role];
 };

@@ -61,8 +61,8 @@ describe('formatMembershipSummary', () => {
     ['2020-01-24', 'ends in 14 days'],
     ['2020-01-25', 'to 25 Jan 2020'],
   ])('describes the end date %s as "%s"', (endDate, expected) => {
-    expect(formatMembershipSummary({ planName: 'Monthly', endDate }, '2020-01-10')).toBe(
-      `Monthly · ${expected}`,
-    );
+    const summary = formatMembershipSummary({ planName: 'Monthly', endDate }, '2020-01-10');
+
+    expect(summary.replaceAll('\u00a0', ' ')).toBe(`Monthly · ${expected}`);
   });
 });
