@@ -1,9 +1,12 @@
+import os
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 
 from topset.core.settings import Settings
+
+DEFAULT_PORT = 8000
 
 
 class DevSettings(Settings):
@@ -14,6 +17,7 @@ class DevSettings(Settings):
     club_name: str = "Riverside Strength Club"
     club_time_zone: ZoneInfo = ZoneInfo("Europe/Berlin")
     media_directory: Path = Path(__file__).parent.parent / ".media"
+    public_url: HttpUrl = HttpUrl(f"http://localhost:{os.environ.get('PORT', DEFAULT_PORT)}")
     # HOST=0.0.0.0 exposes the server, test logins included, to a phone on the same network.
     host: str = "127.0.0.1"
-    port: int = 8000
+    port: int = DEFAULT_PORT

@@ -1,9 +1,7 @@
 from test.fakes.clock import AdjustableClock
-from topset.core.gateways import Gateways
+from test.fakes.mailer import FakeMailer
 from topset.core.settings import Settings
-from topset.core.sockets import SocketGateway
-from topset.main import create_app
-from topset.notifications.gateway import DatabasePushGateway
+from topset.main import create_app, create_gateways
 
 
 def create_test_app(database_url, media_directory):
@@ -14,7 +12,7 @@ def create_test_app(database_url, media_directory):
         club_name="Riverside Strength Club",
         club_time_zone="Europe/Berlin",
         media_directory=media_directory,
+        public_url="https://club.example.com",
         bcrypt_rounds=4,
     )
-    clock, sockets = AdjustableClock(), SocketGateway()
-    return create_app(settings, Gateways(clock=clock, push=DatabasePushGateway(sockets, clock), sockets=sockets))
+    return create_app(settings, create_gateways(AdjustableClock(), FakeMailer()))

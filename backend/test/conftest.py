@@ -47,6 +47,11 @@ def clock(app):
 
 
 @pytest.fixture
+def mailer(app):
+    return app.state.gateways.mailer
+
+
+@pytest.fixture
 def anonymous_client(app):
     return ApiClient(app)
 

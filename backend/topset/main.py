@@ -1,58 +1,24 @@
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
-from typing import Any
 
 from fastapi import Depends, FastAPI
 from pydantic.alias_generators import to_camel
 
 from topset.access.dependencies import get_current_user
-from topset.announcements.router import router as announcements_router
-from topset.auth.router import router as auth_router
 from topset.core.body_limit import BodyLimitMiddleware
-from topset.core.clock import SystemClock
+from topset.core.clock import Clock, SystemClock
 from topset.core.database import Database
 from topset.core.error_handler import register_error_handler
 from topset.core.errors import ErrorOutput
 from topset.core.gateways import Gateways
-from topset.core.jobs import Job, schedule_jobs
+from topset.core.jobs import schedule_jobs
 from topset.core.settings import Settings
 from topset.core.sockets import SocketGateway
-from topset.exercise_history.router import router as exercise_history_router
-from topset.exercises.router import router as exercises_router
-from topset.health.router import router as health_router
-from topset.log_writes.router import router as log_writes_router
+from topset.mail.gateway import Mailer
+from topset.mail.smtp import SmtpMailer, SmtpSettings
 from topset.notifications.gateway import DatabasePushGateway
-from topset.notifications.jobs import emit_due_notifications, prune_notifications
-from topset.notifications.router import router as notifications_router
-from topset.personal_bests.router import router as personal_bests_router
-from topset.profile.router import router as profile_router
 from topset.realtime.endpoint import mount_socket_server
-from topset.realtime.events import SocketEvent
-from topset.realtime.jobs import disconnect_expiring_sockets
-from topset.workouts.router import router as workouts_router
-
-PUBLIC_ROUTERS = [
-    auth_router,
-    health_router,
-]
-AUTHENTICATED_ROUTERS = [
-    announcements_router,
-    exercise_history_router,
-    exercises_router,
-    log_writes_router,
-    notifications_router,
-    personal_bests_router,
-    profile_router,
-    workouts_router,
-]
-SOCKET_EVENTS: list[SocketEvent[Any]] = []
-INTERVAL_JOBS: list[Job] = [
-    disconnect_expiring_sockets,
-    emit_due_notifications,
-]
-NIGHTLY_JOBS: list[Job] = [
-    prune_notifications,
-]
+from topset.registry import AUTHENTICATED_ROUTERS, INTERVAL_JOBS, NIGHTLY_JOBS, PUBLIC_ROUTERS, SOCKET_EVENTS
 
 
 @asynccontextmanager
@@ -85,7 +51,13 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     return app
 
 
+def create_gateways(clock: Clock, mailer: Mailer) -> Gateways:
+    """Combine the gateways that differ between entry points with the ones that never do."""
+    sockets = SocketGateway()
+    return Gateways(clock=clock, mailer=mailer, push=DatabasePushGateway(sockets, clock), sockets=sockets)
+
+
 def create_production_app() -> FastAPI:
     """The production entry point: `uvicorn --factory topset.main:create_production_app`."""
-    clock, sockets = SystemClock(), SocketGateway()
-    return create_app(Settings(), Gateways(clock=clock, push=DatabasePushGateway(sockets, clock), sockets=sockets))
+    settings = Settings()
+    return create_app(settings, create_gateways(SystemClock(), SmtpMailer(SmtpSettings(), settings.club_name)))

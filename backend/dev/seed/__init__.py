@@ -7,6 +7,7 @@ from sqlmodel import select
 from dev.seed.accounts import seed_accounts
 from dev.seed.announcements import seed_announcements
 from dev.seed.avatars import seed_avatars
+from dev.seed.invitations import seed_invitations
 from dev.seed.workouts import seed_workouts
 from topset.core.database import Database
 from topset.core.settings import Settings
@@ -19,5 +20,6 @@ async def seed_database_if_empty(settings: Settings) -> None:
             return
         club = await seed_accounts(session, settings)
         await seed_avatars(session, settings, club)
+        await seed_invitations(session, club, settings)
         await seed_workouts(session, club)
         await seed_announcements(session, club)

@@ -1,5 +1,5 @@
 from topset.core.jobs import run_job
-from topset.main import INTERVAL_JOBS, NIGHTLY_JOBS
+from topset.registry import INTERVAL_JOBS, NIGHTLY_JOBS
 
 
 async def run_all_jobs(app):

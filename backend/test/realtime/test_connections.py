@@ -77,3 +77,11 @@ async def test_emit_to_no_user_is_not_a_broadcast(app, database, connect_socket,
         app.state.gateways.sockets.emit_after_commit(session, [], "example", Schema())
 
     assert await socket.drain_events("example") == []
+
+
+async def test_deactivation_closes_the_socket(connect_socket, member, staff):
+    socket = await connect_socket(member.user)
+
+    await staff.post(f"/users/{member.user.id}/deactivate")
+
+    assert await socket.receive_event("disconnect") == "server disconnect"

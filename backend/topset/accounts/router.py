@@ -14,7 +14,7 @@ from topset.accounts.schemas import (
     CoachAssignmentInput,
     CreatedAccountOutput,
 )
-from topset.core.dependencies import CurrentTime, RequestSession
+from topset.core.dependencies import AppGateways, CurrentTime, RequestSession
 from topset.core.fields import Text
 from topset.core.pagination import Cursor
 from topset.memberships.dependencies import ClubToday
@@ -75,8 +75,8 @@ async def assign_coach(session: RequestSession, user_id: UUID, body: CoachAssign
 
 
 @router.post("/users/{user_id}/deactivate", status_code=204)
-async def deactivate_account(session: RequestSession, user_id: UUID) -> None:
-    await service.deactivate_account(session, user_id)
+async def deactivate_account(session: RequestSession, gateways: AppGateways, user_id: UUID) -> None:
+    await service.deactivate_account(session, gateways.sockets, user_id)
 
 
 @router.post("/users/{user_id}/reactivate", status_code=204)

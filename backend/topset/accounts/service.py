@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from topset.accounts.errors import LastStaffAccountError
 from topset.auth.token_families import revoke_user_tokens
 from topset.core.errors import FieldError, InvalidInputError, NotFoundError
+from topset.core.sockets import SocketGateway
 from topset.password_codes.issuing import revoke_code
 from topset.users.models import Role, User
 from topset.users.service import find_user_for_update
@@ -38,7 +39,7 @@ async def lock_active_staff(session: AsyncSession) -> list[UUID]:
     return list(await session.exec(statement.order_by(col(User.id)).with_for_update(key_share=True)))
 
 
-async def deactivate_account(session: AsyncSession, user_id: UUID) -> None:
+async def deactivate_account(session: AsyncSession, sockets: SocketGateway, user_id: UUID) -> None:
     # The locks serialize deactivations, so two staff users cannot deactivate each other concurrently.
     if await lock_active_staff(session) == [user_id]:
         raise LastStaffAccountError(f"User {user_id} is the last active staff account")
@@ -47,7 +48,7 @@ async def deactivate_account(session: AsyncSession, user_id: UUID) -> None:
     for client_id in (await session.exec(select(User.id).filter_by(coach_id=user_id))).all():
         await assign_coach(session, client_id, None)
     user.is_active = False
-    await revoke_user_tokens(session, user)
+    await revoke_user_tokens(session, sockets, user)
     await revoke_code(session, user_id)
 
 

@@ -11,6 +11,8 @@ from topset.auth.models import TokenFamily
 from topset.auth.schemas import TokenPairOutput
 from topset.core.errors import InvalidTokenError
 from topset.core.settings import Settings
+from topset.core.sockets import SocketGateway
+from topset.realtime.service import disconnect_user
 from topset.users.models import User, generate_auth_subject
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
@@ -63,7 +65,8 @@ async def revoke_token_family(session: AsyncSession, token: str, settings: Setti
     await session.exec(delete(TokenFamily).filter_by(id=claims.family_id))
 
 
-async def revoke_user_tokens(session: AsyncSession, user: User) -> None:
-    """Invalidate every access and refresh token of `user`, which signs out all their devices."""
+async def revoke_user_tokens(session: AsyncSession, sockets: SocketGateway, user: User) -> None:
+    """Invalidate every access and refresh token of `user` and close their sockets, which signs out every device."""
     await session.exec(delete(TokenFamily).filter_by(user_id=user.id))
     user.auth_subject = generate_auth_subject()
+    await disconnect_user(session, sockets, user.id)

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from topset.core.clock import Clock
 from topset.core.push import PushGateway
 from topset.core.sockets import SocketGateway
+from topset.mail.gateway import Mailer
 
 
 @dataclass(frozen=True)
@@ -12,3 +13,4 @@ class Gateways:
     clock: Clock
     push: PushGateway
     sockets: SocketGateway
+    mailer: Mailer

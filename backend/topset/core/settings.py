@@ -1,7 +1,7 @@
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -20,4 +20,6 @@ class Settings(DatabaseSettings):
     club_name: str = Field(min_length=1)
     club_time_zone: ZoneInfo
     media_directory: Path
+    # The address at which phones and browsers reach this server; the base of links in mail.
+    public_url: HttpUrl
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)

@@ -7,6 +7,7 @@ from topset.auth.passwords import hash_password
 from topset.auth.token_families import revoke_user_tokens
 from topset.core.errors import ApiError
 from topset.core.settings import Settings
+from topset.core.sockets import SocketGateway
 from topset.password_codes.codes import hash_code
 from topset.password_codes.models import PasswordCode
 from topset.password_codes.schemas import SetPasswordInput
@@ -44,8 +45,10 @@ async def redeem_code(session: AsyncSession, code: str, now: datetime) -> User:
     return user
 
 
-async def set_password(session: AsyncSession, body: SetPasswordInput, settings: Settings, now: datetime) -> User:
+async def set_password(
+    session: AsyncSession, sockets: SocketGateway, body: SetPasswordInput, settings: Settings, now: datetime
+) -> User:
     user = await redeem_code(session, body.code, now)
     user.password_hash = await hash_password(body.password, settings)
-    await revoke_user_tokens(session, user)
+    await revoke_user_tokens(session, sockets, user)
     return user

@@ -7,7 +7,7 @@ from fastapi.responses import HTMLResponse
 from topset.auth.rate_limit import RateLimit
 from topset.auth.schemas import LoginOutput
 from topset.auth.service import log_in_user
-from topset.core.dependencies import AppSettings, CurrentTime, RequestSession
+from topset.core.dependencies import AppGateways, AppSettings, CurrentTime, RequestSession
 from topset.password_codes import redemption
 from topset.password_codes.dependencies import AppCodeIssuer
 from topset.password_codes.rendering import LANDING_PAGE_PATH, render_landing_page
@@ -37,9 +37,9 @@ async def request_password_reset(
 
 @router.post("/auth/set-password")
 async def set_password(
-    session: RequestSession, body: SetPasswordInput, settings: AppSettings, now: CurrentTime
+    session: RequestSession, gateways: AppGateways, body: SetPasswordInput, settings: AppSettings, now: CurrentTime
 ) -> LoginOutput:
-    user = await redemption.set_password(session, body, settings, now)
+    user = await redemption.set_password(session, gateways.sockets, body, settings, now)
     return await log_in_user(session, user, settings, now)
 
 

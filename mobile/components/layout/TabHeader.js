@@ -15,7 +15,14 @@ const TabHeader = ({ title, overline, actions, children }) => (
         </AppText>
       ) : null}
       <Row style={styles.titleRow}>
-        <AppText variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6} style={styles.title}>
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}

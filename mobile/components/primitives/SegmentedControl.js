@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, useThemedStyles } from '../../src/theme';
+import { radii, sizes, useThemedStyles } from '../../src/theme';
 import AppText from './AppText';
 import PressableArea from './PressableArea';
 
@@ -45,12 +45,18 @@ const createStyles = colors =>
       borderRadius: radii.control,
       backgroundColor: colors.surfaceMuted,
     },
-    touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
+    touchTarget: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      paddingVertical: 3,
+    },
     segment: {
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: 2,
       borderRadius: radii.control - 2,
     },
     selectedSegment: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },

@@ -6,8 +6,6 @@ import { createAvatar, findImageUri } from '../support/images';
 
 const server = setUpServer();
 
-const PASS_LINK = 'topset://pass';
-
 const createMemberEndingTomorrow = async () => {
   await server.setTime('2027-03-10T12:00:00Z');
   return server.createUser({ membership: { endDate: '2027-03-11' } });
@@ -15,7 +13,7 @@ const createMemberEndingTomorrow = async () => {
 
 const openPass = async member => {
   const device = await launchSignedInApp(server, member);
-  await device.openLink(PASS_LINK);
+  await pressButton('Show pass');
   await screen.findByLabelText('Pass QR code');
   return device;
 };
@@ -24,7 +22,8 @@ const relaunchOffline = async (device, time) => {
   await terminateApp();
   await device.goOffline();
   await server.setTime(time);
-  await renderApp(device, { link: PASS_LINK });
+  await renderApp(device);
+  await pressButton('Show pass');
 };
 
 describe('pass', () => {
@@ -46,8 +45,14 @@ describe('pass', () => {
       expect(screen.queryByText('Membership pass', { includeHiddenElements: true })).toBeNull(),
     );
 
-    await server.client.patch(`/_test/memberships/${member.id}`, { status: 'expired' });
-    await device.openLink(PASS_LINK);
+    const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
+    await staffApi.put(`/users/${member.id}/membership`, {
+      planName: 'Monthly',
+      startDate: '2026-01-01',
+      endDate: null,
+      status: 'expired',
+    });
+    await pressButton('Show pass');
 
     expect(await screen.findByText('Membership not active')).toBeOnTheScreen();
     expect(screen.getByLabelText('Pass QR code, greyed out')).toBeOnTheScreen();

@@ -13,13 +13,23 @@ const MemberHomeScreen = ({ navigation }) => {
 
   const actions = (
     <>
-      <ActionButton isCompact variant="tonal" icon="qr-code-outline" label="Show pass" onPress={() => navigation.navigate('Pass')} />
+      <ActionButton
+        isCompact
+        variant="tonal"
+        icon="qr-code-outline"
+        label="Show pass"
+        onPress={() => navigation.navigate('Pass')}
+      />
       <AccountButton />
     </>
   );
 
   return (
-    <ScreenLayout header={<TabHeader overline={formatLongDate(today)} title={`Hi, ${firstName}`} actions={actions} />}>
+    <ScreenLayout
+      header={
+        <TabHeader overline={formatLongDate(today)} title={`Hi, ${firstName}`} actions={actions} />
+      }
+    >
       <ScrollContent onRefresh={refetchActiveQueries}>
         <LatestAnnouncements />
       </ScrollContent>

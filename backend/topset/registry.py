@@ -1,0 +1,49 @@
+"""Every feature's routers, socket events and jobs."""
+
+from typing import Any
+
+from topset.accounts.router import router as accounts_router
+from topset.announcements.router import router as announcements_router
+from topset.auth.router import router as auth_router
+from topset.core.jobs import Job
+from topset.exercise_history.router import router as exercise_history_router
+from topset.exercises.router import router as exercises_router
+from topset.health.router import router as health_router
+from topset.log_writes.router import router as log_writes_router
+from topset.memberships.router import router as memberships_router
+from topset.notifications.jobs import emit_due_notifications, prune_notifications
+from topset.notifications.router import router as notifications_router
+from topset.passes.router import router as passes_router
+from topset.password_codes.router import router as password_codes_router
+from topset.personal_bests.router import router as personal_bests_router
+from topset.profile.router import router as profile_router
+from topset.realtime.events import SocketEvent
+from topset.realtime.jobs import disconnect_expiring_sockets
+from topset.workouts.router import router as workouts_router
+
+PUBLIC_ROUTERS = [
+    auth_router,
+    health_router,
+    password_codes_router,
+]
+AUTHENTICATED_ROUTERS = [
+    accounts_router,
+    announcements_router,
+    exercise_history_router,
+    exercises_router,
+    log_writes_router,
+    memberships_router,
+    notifications_router,
+    passes_router,
+    personal_bests_router,
+    profile_router,
+    workouts_router,
+]
+SOCKET_EVENTS: list[SocketEvent[Any]] = []
+INTERVAL_JOBS: list[Job] = [
+    disconnect_expiring_sockets,
+    emit_due_notifications,
+]
+NIGHTLY_JOBS: list[Job] = [
+    prune_notifications,
+]
