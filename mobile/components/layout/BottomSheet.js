@@ -1,15 +1,18 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, useAppTheme, useThemedStyles } from '../../src/theme';
+import { radii, spacing, useThemedStyles } from '../../src/theme';
 import AppText from '../primitives/AppText';
 import IconButton from '../primitives/IconButton';
 import Row from './Row';
+import { useSlideIn } from './useSlideIn';
+
+const ENTRY_OFFSET = 320;
 
 /** Visible while mounted. It fits its content; `isFullHeight` suits a searchable list. */
 const BottomSheet = ({ title, isFullHeight = false, onClose, children }) => {
   const styles = useThemedStyles(createStyles);
-  const { isMotionReduced } = useAppTheme();
+  const slideStyle = useSlideIn(ENTRY_OFFSET);
   const insets = useSafeAreaInsets();
 
   return (
@@ -17,7 +20,8 @@ const BottomSheet = ({ title, isFullHeight = false, onClose, children }) => {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // iOS cannot present the next sheet or dialog during a native dismissal animation.
+      animationType="none"
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -25,9 +29,10 @@ const BottomSheet = ({ title, isFullHeight = false, onClose, children }) => {
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
       >
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
+        <Animated.View
           style={[
             styles.sheet,
+            slideStyle,
             isFullHeight && styles.fullHeight,
             { paddingBottom: insets.bottom },
           ]}
@@ -39,7 +44,7 @@ const BottomSheet = ({ title, isFullHeight = false, onClose, children }) => {
             <IconButton icon="close" label="Close" color="textSubtle" onPress={onClose} />
           </Row>
           {children}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

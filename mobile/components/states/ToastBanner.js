@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, useAppTheme, useThemedStyles } from '../../src/theme';
+import { radii, sizes, spacing, useThemedStyles } from '../../src/theme';
 import Column from '../layout/Column';
+import { useSlideIn } from '../layout/useSlideIn';
 import AppIcon from '../primitives/AppIcon';
 import AppText from '../primitives/AppText';
 import IconTile from '../primitives/IconTile';
@@ -15,20 +16,12 @@ const ENTRY_OFFSET = -80;
 const ToastBanner = ({ toast, onDismiss }) => {
   const { title, message, tone = 'success', icon = ICONS[tone], action, onPress } = toast;
   const styles = useThemedStyles(createStyles);
-  const { isMotionReduced } = useAppTheme();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
+  const slideStyle = useSlideIn(ENTRY_OFFSET);
   const label = message ? `${title} ${message}` : title;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
-    const animation = Animated.spring(translateY, {
-      toValue: 0,
-      bounciness: 6,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [label, translateY]);
+  }, [label]);
 
   const dismissAndRun = callback => {
     onDismiss();
@@ -36,7 +29,7 @@ const ToastBanner = ({ toast, onDismiss }) => {
   };
 
   return (
-    <Animated.View style={[styles.toast, { transform: [{ translateY }] }]}>
+    <Animated.View style={[styles.toast, slideStyle]}>
       <PressableArea label={label} onPress={() => dismissAndRun(onPress)} style={styles.content}>
         {tone === 'personalBest' ? (
           <View style={styles.trophy}>
