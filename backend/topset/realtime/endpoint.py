@@ -12,6 +12,7 @@ from topset.core.context import open_transaction_context
 from topset.core.error_handler import convert_to_api_error
 from topset.core.sockets import SocketGateway
 from topset.realtime.events import SocketEvent, parse_payload
+from topset.realtime.openapi import document_socket_events
 from topset.realtime.schemas import HandshakeInput
 from topset.realtime.service import register_connection, unregister_connection
 
@@ -73,4 +74,5 @@ def mount_socket_server(app: FastAPI, events: Sequence[SocketEvent[Any]]) -> Non
     server.on("disconnect", endpoint.handle_disconnect)
     for event in events:
         register_socket_event(app, event)
+    document_socket_events(app, events)
     app.router.add_websocket_route("/socket.io/", ASGIApp(server))

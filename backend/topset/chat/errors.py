@@ -1,0 +1,5 @@
+from topset.core.errors import AccessDeniedError
+
+
+class ThreadClosedError(AccessDeniedError):
+    code = "thread_closed"
