@@ -61,7 +61,16 @@ export const createSocketClient = (serverUrl, tokenManager) => {
     }
   });
 
+  const requireConnection = () => {
+    if (!socket.connected) {
+      throw new ApiError({ code: 'network_error', message: 'The socket is not connected' });
+    }
+  };
+
   return {
+    requireConnection,
+    /** For a loss of network, which Socket.IO itself detects only at its heartbeat timeout. */
+    restartConnection,
     /** Connects at once, unless the socket is connected. */
     connect: () => {
       if (!socket.connected) {
@@ -82,14 +91,14 @@ export const createSocketClient = (serverUrl, tokenManager) => {
     },
     /** Resolves to the server's result. Rejects with an `ApiError`, as an HTTP call does. */
     emitEvent: async (event, payload) => {
-      if (!socket.connected) {
-        throw new ApiError({ code: 'network_error', message: `No connection to emit ${event} on` });
-      }
+      requireConnection();
       const { result, error } = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(event, payload)
         .catch(({ message }) => ({ error: { code: 'network_error', message } }));
-      if (error?.status === 401) {
+      // A missing acknowledgement on a connected socket indicates a half-open connection.
+      const isHalfOpen = error?.code === 'network_error' && socket.connected;
+      if (isHalfOpen || error?.status === 401) {
         restartConnection();
       }
       if (error) {

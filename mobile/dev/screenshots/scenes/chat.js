@@ -1,0 +1,102 @@
+import { chooseLibraryImage } from '../imageActions.js';
+import { fillField, pressButton } from '../pageActions.js';
+import { LONG_NAME } from '../profileOverrides.js';
+
+const THREAD_LIST = /^\/threads(\?|$)/;
+const HISTORY = /\/messages/;
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
+const buildPage = items => ({ items, nextCursor: null });
+
+/** Serves the seeded conversation as already read, so that opening it changes no unread count. */
+const serveConversation =
+  (login, getThreads = thread => [thread]) =>
+  async tools => {
+    const member = await tools.callApi('member', 'GET', '/me');
+    const [thread] = (await tools.callApi(login, 'GET', `/threads?memberId=${member.id}`)).items;
+    const { items } = await tools.callApi(login, 'GET', `/threads/${thread.id}/messages`);
+    await tools.answerRequests(THREAD_LIST, buildPage(getThreads({ ...thread, unreadCount: 0 })));
+    await tools.answerRequests(
+      HISTORY,
+      buildPage(items.map(item => ({ ...item, readAt: item.sentAt }))),
+    );
+  };
+
+const serveClosedThread = serveConversation('member', thread => [{ ...thread, isOpen: false }]);
+
+const submitMessage = async (page, text) => {
+  await fillField(page, 'Message', text);
+  await pressButton(page, 'Send');
+};
+
+const memberScenes = [
+  { name: 'thread' },
+  {
+    name: 'offline',
+    prepare: async (page, tools) => {
+      await tools.goOffline();
+      await page.getByText('Messages will send').waitFor();
+      await submitMessage(page, '105 for five. New best!');
+    },
+  },
+  { name: 'photo-viewer', prepare: page => pressButton(page, 'Open photo') },
+  {
+    name: 'attachment',
+    prepare: async page => {
+      const image = await page.getByLabel('Open photo').screenshot();
+      await pressButton(page, 'Attach a photo');
+      await chooseLibraryImage(page, image);
+      await fillField(
+        page,
+        'Message',
+        'Is this the right bar for deadlifts, or should I use the other one?',
+      );
+    },
+  },
+  {
+    name: 'too-long',
+    prepare: page => fillField(page, 'Message', 'One more thing about my squat. '.repeat(66)),
+  },
+  {
+    name: 'new-coach',
+    setUp: async tools => {
+      await serveConversation('member', thread => [
+        { ...thread, isOpen: false },
+        { ...thread, id: UNKNOWN_ID, lastMessage: null, peer: { id: UNKNOWN_ID, name: LONG_NAME } },
+      ])(tools);
+      await tools.answerRequests(HISTORY, buildPage([]));
+    },
+  },
+  { name: 'no-coach', login: 'newMember', setUp: undefined },
+  { name: 'no-coach-with-history', setUp: serveClosedThread },
+  {
+    name: 'earlier-thread',
+    setUp: serveClosedThread,
+    prepare: page => pressButton(page, /^Jonas Lind/),
+  },
+  { name: 'loading', setUp: tools => tools.stallRequests(HISTORY) },
+  { name: 'error', setUp: tools => tools.failRequests(HISTORY) },
+].map(scene => ({
+  login: 'member',
+  link: 'topset://chat',
+  setUp: serveConversation('member'),
+  ...scene,
+}));
+
+const coachScenes = [
+  { name: 'coach-list' },
+  { name: 'coach-empty', setUp: tools => tools.answerRequests(THREAD_LIST, buildPage([])) },
+  { name: 'coach-loading', setUp: tools => tools.stallRequests(THREAD_LIST) },
+  {
+    name: 'coach-rejected-message',
+    setUp: serveConversation('coach', thread => [{ ...thread, id: UNKNOWN_ID }]),
+    prepare: async page => {
+      await pressButton(page, /^Maya Okafor/);
+      await submitMessage(page, 'How did it go?');
+      await page.getByText('Edit text').waitFor();
+    },
+  },
+  { name: 'coach-no-access', link: `topset://clients/${UNKNOWN_ID}/chat` },
+].map(scene => ({ login: 'coach', link: 'topset://chats', ...scene }));
+
+export default [...memberScenes, ...coachScenes];
