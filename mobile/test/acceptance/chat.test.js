@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import {
   fillField,
@@ -8,7 +9,7 @@ import {
   renderApp,
   setUpServer,
 } from '../support';
-import { connectPeer, submitMessage } from '../support/chat';
+import { connectPeer, submitImage, submitMessage } from '../support/chat';
 
 const QUEUED_STATUS = /, Waiting to send$/;
 const DELIVERED_STATUS = /, Delivered$/;
@@ -65,10 +66,7 @@ it('sends offline text and images in order after a restart', async () => {
   const { device, peer } = await openMemberChat();
   await device.goOffline();
   await submitMessage('First');
-  await pressButton('Attach a photo');
-  await pressButton('Choose from library');
-  await screen.findByText('Photo attached');
-  await pressButton('Send');
+  await submitImage();
   await submitMessage('Third');
   await renderApp(device, { link: 'topset://chat' });
   await waitFor(() => expect(screen.getAllByLabelText(QUEUED_STATUS)).toHaveLength(3));
@@ -96,6 +94,34 @@ it('fetches missed messages when the socket reconnects with an expired token', a
   device.setServerReachable(true);
 
   expect(await screen.findAllByText(/^Missed/)).toHaveLength(2);
+});
+
+it('pages through more missed messages than one page holds, without a gap', async () => {
+  const { device, peer } = await openMemberChat();
+  const [firstText, ...missedTexts] = Array.from({ length: 46 }, (_, index) => `Tip ${index}`);
+  await peer.sendText(firstText);
+  await screen.findByText(firstText);
+  await device.goOffline();
+  for (const text of missedTexts) {
+    await peer.sendText(text);
+  }
+
+  await device.goOnline();
+  await waitUntilRead(peer);
+  await pressButton('Show more');
+
+  // The list is virtualized, so its data holds more messages than are rendered.
+  const getListedTexts = () => screen.UNSAFE_getByType(FlatList).props.data.map(({ text }) => text);
+  await waitFor(() => expect(getListedTexts().reverse()).toEqual([firstText, ...missedTexts]));
+});
+
+it('shows one tick while a message is in flight', async () => {
+  const { device } = await openMemberChat();
+  device.adapters.files.createUploadPart = () => new Promise(() => {});
+
+  await submitImage();
+
+  expect(await screen.findByLabelText(/, Sent$/)).toBeOnTheScreen();
 });
 
 it('displays no notification inside the thread', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { screen } from '@testing-library/react-native';
+
 import { emitMessage, emitMessageRead, MESSAGE_NEW_EVENT } from '../../src/api/chat';
 import { createSocketClient } from '../../src/api/socketClient';
 import { registerCleanup } from './cleanups';
@@ -31,5 +33,12 @@ export const connectPeer = async (server, user) => {
 
 export const submitMessage = async text => {
   await fillField('Message', text);
+  await pressButton('Send');
+};
+
+export const submitImage = async () => {
+  await pressButton('Attach a photo');
+  await pressButton('Choose from library');
+  await screen.findByText('Photo attached');
   await pressButton('Send');
 };

@@ -43,7 +43,7 @@ const memberScenes = [
   {
     name: 'attachment',
     prepare: async page => {
-      const image = await page.getByLabel('Open photo').screenshot();
+      const image = await page.screenshot();
       await pressButton(page, 'Attach a photo');
       await chooseLibraryImage(page, image);
       await fillField(

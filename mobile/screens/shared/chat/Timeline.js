@@ -14,7 +14,8 @@ import TimelineBubble from './TimelineBubble';
 
 const HistoryStatus = ({ query }) => {
   if (query.hasNextPage) {
-    return <NextPageStatus query={query} />;
+    // The spinner replaces "Show more" during a refetch too, which that button would cancel.
+    return <NextPageStatus query={{ ...query, isFetchingNextPage: query.isFetching }} />;
   }
   return query.error && !query.data ? (
     <InlineNotice
