@@ -51,13 +51,14 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     return app
 
 
-def create_gateways(clock: Clock, mailer: Mailer) -> Gateways:
+def create_gateways(clock: Clock, mailer: Mailer, redis_url: str | None = None) -> Gateways:
     """Combine the gateways that differ between entry points with the ones that never do."""
-    sockets = SocketGateway()
+    sockets = SocketGateway(redis_url)
     return Gateways(clock=clock, mailer=mailer, push=DatabasePushGateway(sockets, clock), sockets=sockets)
 
 
 def create_production_app() -> FastAPI:
     """The production entry point: `uvicorn --factory topset.main:create_production_app`."""
     settings = Settings()
-    return create_app(settings, create_gateways(SystemClock(), SmtpMailer(SmtpSettings(), settings.club_name)))
+    mailer = SmtpMailer(SmtpSettings(), settings.club_name)
+    return create_app(settings, create_gateways(SystemClock(), mailer, settings.redis_url))

@@ -5,6 +5,9 @@ from typing import Any
 from topset.accounts.router import router as accounts_router
 from topset.announcements.router import router as announcements_router
 from topset.auth.router import router as auth_router
+from topset.chat.events import CHAT_EVENTS
+from topset.chat.jobs import prune_unattached_images
+from topset.chat.router import router as chat_router
 from topset.core.jobs import Job
 from topset.exercise_history.router import router as exercise_history_router
 from topset.exercises.router import router as exercises_router
@@ -29,6 +32,7 @@ PUBLIC_ROUTERS = [
 AUTHENTICATED_ROUTERS = [
     accounts_router,
     announcements_router,
+    chat_router,
     exercise_history_router,
     exercises_router,
     log_writes_router,
@@ -39,11 +43,12 @@ AUTHENTICATED_ROUTERS = [
     profile_router,
     workouts_router,
 ]
-SOCKET_EVENTS: list[SocketEvent[Any]] = []
+SOCKET_EVENTS: list[SocketEvent[Any]] = [*CHAT_EVENTS]
 INTERVAL_JOBS: list[Job] = [
     disconnect_expiring_sockets,
     emit_due_notifications,
 ]
 NIGHTLY_JOBS: list[Job] = [
     prune_notifications,
+    prune_unattached_images,
 ]

@@ -123,3 +123,8 @@ dialog {
   font-size: 14px;
   text-align: left;
 }
+
+/* A multi-line TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

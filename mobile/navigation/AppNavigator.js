@@ -6,12 +6,13 @@ import { SessionProvider, useSession } from '../src/context/SessionContext';
 import { useCurrentUser } from '../src/hooks/useCurrentUser';
 import { useAppTheme, useThemedStyles } from '../src/theme';
 import { AUTH_ROUTES } from './authRoutes';
+import { COACH_ROUTES } from './coachRoutes';
 import { MEMBER_ROUTES } from './memberRoutes';
 import NavigationRoot from './NavigationRoot';
 import { STAFF_ROUTES } from './staffRoutes';
 import { usePendingLink } from './usePendingLink';
 
-const ROUTES_BY_ROLE = { member: MEMBER_ROUTES, staff: STAFF_ROUTES };
+const ROUTES_BY_ROLE = { member: MEMBER_ROUTES, coach: COACH_ROUTES, staff: STAFF_ROUTES };
 
 const RoleNavigation = ({ pendingLink }) => {
   const { queryClient } = useSession();

@@ -1,5 +1,7 @@
 import AnnouncementListScreen from '../screens/member/announcements/AnnouncementListScreen';
 import AnnouncementScreen from '../screens/member/announcements/AnnouncementScreen';
+import EarlierChatScreen from '../screens/member/chat/EarlierChatScreen';
+import MemberChatScreen from '../screens/member/chat/MemberChatScreen';
 import MemberHomeScreen from '../screens/member/home/MemberHomeScreen';
 import OpenWorkoutBar from '../screens/member/logger/OpenWorkoutBar';
 import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
@@ -10,6 +12,7 @@ import PassScreen from '../screens/member/pass/PassScreen';
 import TrainScreen from '../screens/member/train/TrainScreen';
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
 import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
+import { useUnreadMessageCount } from '../src/hooks/chat/useThreads';
 import { useMemberOfflineData } from '../src/hooks/useMemberOfflineData';
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import AppTabs from './AppTabs';
@@ -17,11 +20,13 @@ import AppTabs from './AppTabs';
 const TABS = {
   Home: { component: MemberHomeScreen, icon: 'home', path: 'home' },
   Train: { component: TrainScreen, icon: 'barbell', path: 'train/:section?' },
+  Chat: { component: MemberChatScreen, icon: 'chatbubble-ellipses', path: 'chat' },
 };
 
 const MemberTabs = () => {
   useMemberOfflineData();
-  return <AppTabs tabs={TABS} accessory={<OpenWorkoutBar />} />;
+  const badgeCounts = { Chat: useUnreadMessageCount() };
+  return <AppTabs tabs={TABS} badgeCounts={badgeCounts} accessory={<OpenWorkoutBar />} />;
 };
 
 export const MEMBER_ROUTES = {
@@ -29,6 +34,7 @@ export const MEMBER_ROUTES = {
   Announcements: { component: AnnouncementListScreen, path: 'announcements' },
   Announcement: { component: AnnouncementScreen, path: 'announcements/:announcementId' },
   Pass: { component: PassScreen, isModal: true, path: 'pass' },
+  EarlierChat: { component: EarlierChatScreen },
   ...ACCOUNT_ROUTES,
   WorkoutLogger: { component: WorkoutLoggerScreen, isModal: true },
   DraftDetails: { component: DraftDetailsScreen },

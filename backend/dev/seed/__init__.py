@@ -7,6 +7,7 @@ from sqlmodel import select
 from dev.seed.accounts import seed_accounts
 from dev.seed.announcements import seed_announcements
 from dev.seed.avatars import seed_avatars
+from dev.seed.chat import seed_chat
 from dev.seed.invitations import seed_invitations
 from dev.seed.workouts import seed_workouts
 from topset.core.database import Database
@@ -23,3 +24,4 @@ async def seed_database_if_empty(settings: Settings) -> None:
         await seed_invitations(session, club, settings)
         await seed_workouts(session, club)
         await seed_announcements(session, club)
+        await seed_chat(session, settings, club)

@@ -14,6 +14,7 @@ from topset.accounts.schemas import (
     CoachAssignmentInput,
     CreatedAccountOutput,
 )
+from topset.chat.reassignment import publish_reassignment
 from topset.core.dependencies import AppGateways, CurrentTime, RequestSession
 from topset.core.fields import Text
 from topset.core.pagination import Cursor
@@ -70,8 +71,11 @@ async def correct_email(
 
 
 @router.put("/users/{user_id}/coach", status_code=204)
-async def assign_coach(session: RequestSession, user_id: UUID, body: CoachAssignmentInput) -> None:
+async def assign_coach(
+    session: RequestSession, gateways: AppGateways, user_id: UUID, body: CoachAssignmentInput
+) -> None:
     await service.assign_coach(session, user_id, body.coach_id)
+    await publish_reassignment(session, gateways, user_id, body.coach_id)
 
 
 @router.post("/users/{user_id}/deactivate", status_code=204)

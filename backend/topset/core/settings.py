@@ -22,4 +22,6 @@ class Settings(DatabaseSettings):
     media_directory: Path
     # The address at which phones and browsers reach this server; the base of links in mail.
     public_url: HttpUrl
+    # Required with more than one worker, so that socket events reach the clients of the others.
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)

@@ -9,9 +9,9 @@ import Skeleton from './Skeleton';
 /**
  * Renders `children(query.data)`, or else the query's loading, error or access-error state. Cached
  * data stays visible when a refetch fails. `isInline` suits one section of a screen; `skeleton`
- * holds `Skeleton` props; `subject` completes "Couldn’t load …".
+ * holds `Skeleton` props, or `placeholder` replaces it; `subject` completes "Couldn’t load …".
  */
-const QueryBoundary = ({ query, subject, skeleton, isInline = false, children }) => {
+const QueryBoundary = ({ query, subject, skeleton, placeholder, isInline = false, children }) => {
   const { data, error, refetch } = query;
 
   if (isAccessDeniedError(error)) {
@@ -21,7 +21,7 @@ const QueryBoundary = ({ query, subject, skeleton, isInline = false, children })
     return children(data);
   }
   if (!error) {
-    return <Skeleton {...skeleton} isInline={isInline} />;
+    return placeholder ?? <Skeleton {...skeleton} isInline={isInline} />;
   }
   if (isInline) {
     return (

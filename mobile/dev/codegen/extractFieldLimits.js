@@ -18,9 +18,10 @@ const findReferencedNames = node => {
     : Object.values(node).flatMap(findReferencedNames);
 };
 
-const findRequestSchemaNames = ({ paths, components }) => {
+const findRequestSchemaNames = ({ paths, components, 'x-socket-events': socketEvents }) => {
   const operations = Object.values(paths).flatMap(Object.values);
-  const names = new Set(operations.flatMap(({ requestBody }) => findReferencedNames(requestBody)));
+  const requestBodies = operations.map(({ requestBody }) => requestBody);
+  const names = new Set(findReferencedNames([requestBodies, socketEvents]));
   // Iteration over a Set visits the items added meanwhile, which yields nested schemas.
   for (const name of names) {
     findReferencedNames(components.schemas[name]).forEach(nestedName => names.add(nestedName));

@@ -1,4 +1,6 @@
 import { useSession } from '../context/SessionContext';
+import { useThreads } from './chat/useThreads';
+import { useMessageHistory } from './chat/useTimeline';
 import { useAvatarUri } from './images/useImageUri';
 import { useCurrentUser } from './useCurrentUser';
 import { useTrainingProgress } from './workouts/useTrainingProgress';
@@ -8,6 +10,7 @@ import { useWorkoutLogs } from './workouts/useWorkoutLogs';
 export const useMemberOfflineData = () => {
   const { userId } = useSession();
   useAvatarUri(useCurrentUser());
+  useMessageHistory(useThreads().data?.find(thread => thread.isOpen));
   useTrainingProgress(userId);
   useWorkoutLogs(userId);
 };

@@ -33,11 +33,14 @@ export const createNotificationManager = ({ adapters, api, socket, userStorage }
   const presenter = createNotificationPresenter(adapters, userStorage);
   // Syncs run serially, so that an older response never replaces a newer schedule.
   const runSerially = createSerialExecutor();
+  const suppressedUrls = new Set();
   let isTokenRegistered = false;
   let isStopped = false;
 
   const receiveNotification = async notification => {
-    await presenter.presentDueNotification(notification);
+    if (!suppressedUrls.has(notification.url)) {
+      await presenter.presentDueNotification(notification);
+    }
     await acknowledgeNotification(api, notification.id).catch(ignoreApiError);
   };
 
@@ -73,6 +76,14 @@ export const createNotificationManager = ({ adapters, api, socket, userStorage }
     /** Displays due notifications and schedules upcoming ones. Offline, it does nothing. */
     syncNotifications,
     cancelNotifications: presenter.cancelNotifications,
+    /** Removes the notifications that open `url`, and displays none until the returned function is called. */
+    suppressNotifications: url => {
+      suppressedUrls.add(url);
+      presenter.cancelNotifications(url);
+      return () => {
+        suppressedUrls.delete(url);
+      };
+    },
     clearNotifications: presenter.clearNotifications,
     stop: () => {
       isStopped = true;

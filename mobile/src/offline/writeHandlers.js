@@ -2,6 +2,12 @@ import {
   ANNOUNCEMENT_READ_WRITE,
   sendAnnouncementReadWrite,
 } from './announcements/announcementReadWrite';
+import {
+  MESSAGE_READ_WRITE,
+  MESSAGE_WRITE,
+  sendMessageReadWrite,
+  sendMessageWrite,
+} from './chat/chatWrites';
 import { sendWorkoutLogWrite, WORKOUT_LOG_WRITE } from './workouts/workoutLogWrite';
 
 /**
@@ -10,5 +16,7 @@ import { sendWorkoutLogWrite, WORKOUT_LOG_WRITE } from './workouts/workoutLogWri
  */
 export const WRITE_HANDLERS = {
   [ANNOUNCEMENT_READ_WRITE]: sendAnnouncementReadWrite,
+  [MESSAGE_READ_WRITE]: sendMessageReadWrite,
+  [MESSAGE_WRITE]: sendMessageWrite,
   [WORKOUT_LOG_WRITE]: sendWorkoutLogWrite,
 };

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createAuthorizedClient } from '../api/httpClient';
 import { createSocketClient } from '../api/socketClient';
 import { createNotificationManager } from '../notifications/notificationManager';
+import { startChatSync } from '../offline/chat/chatSync';
 import { createImageCache } from '../offline/images/imageCache';
 import { createQueuedImages } from '../offline/images/queuedImages';
 import { createQueryClient } from '../offline/queryClient';
@@ -30,6 +31,7 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
   });
   const api = createAuthorizedClient(adapters.serverUrl, tokenManager);
   const imageCache = createImageCache({ api, files: adapters.files, userId });
+  const queuedImages = createQueuedImages({ files: adapters.files, userId });
   const [writeQueue, draftStore] = await Promise.all([
     createWriteQueue({
       userStorage,
@@ -49,10 +51,11 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
 
   const unsubscribeCallbacks = [
     persistQueries(queryClient, userStorage),
+    startChatSync({ queryClient, queuedImages, socket, writeQueue }),
     onlineManager.subscribe(writeQueue.flushEntries),
     focusManager.subscribe(writeQueue.flushEntries),
     socket.subscribe('connect', writeQueue.flushEntries),
-    onlineManager.subscribe(isOnline => isOnline && resumeUpdates()),
+    onlineManager.subscribe(isOnline => (isOnline ? resumeUpdates() : socket.restartConnection())),
     focusManager.subscribe(isFocused => isFocused && resumeUpdates()),
   ];
 
@@ -68,7 +71,7 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     writeQueue,
     draftStore,
     imageCache,
-    queuedImages: createQueuedImages({ files: adapters.files, userId }),
+    queuedImages,
     /** Ends background activity and keeps all stored data. */
     stop: () => {
       writeQueue.stop();

@@ -15,6 +15,7 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  footnote: { fontSize: 11, lineHeight: 15, fontWeight: '400' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
   label: {
     fontSize: 11,

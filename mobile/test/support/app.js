@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import App from '../../App';
@@ -29,6 +30,8 @@ export const terminateApp = async () => {
 /** Launches the app on `device`, optionally from the deep link `link`. */
 export const renderApp = async (device, { link = null } = {}) => {
   await terminateApp();
+  // A new process starts in the foreground, but this singleton outlives the previous app.
+  focusManager.setFocused(true);
   const app = { device };
   runningApp = app;
   registerCleanup(terminateApp);

@@ -3,7 +3,10 @@ import { useStore } from 'zustand';
 import { useAuth } from '../../context/AuthContext';
 import { useSession } from '../../context/SessionContext';
 import { ANNOUNCEMENT_READ_WRITE } from '../../offline/announcements/announcementReadWrite';
+import { MESSAGE_READ_WRITE } from '../../offline/chat/chatWrites';
 import { useAsyncAction } from '../useAsyncAction';
+
+const READ_STATE_WRITES = [ANNOUNCEMENT_READ_WRITE, MESSAGE_READ_WRITE];
 
 const CONFIRMATION = {
   title: 'Sign out?',
@@ -25,7 +28,7 @@ export const useSignOutAction = () => {
   const { writeQueue } = useSession();
   const queuedCount = useStore(
     writeQueue.store,
-    state => state.entries.filter(entry => entry.type !== ANNOUNCEMENT_READ_WRITE).length,
+    state => state.entries.filter(entry => !READ_STATE_WRITES.includes(entry.type)).length,
   );
   return useAsyncAction({
     action: signOut,

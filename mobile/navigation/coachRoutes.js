@@ -1,0 +1,17 @@
+import ClientChatScreen from '../screens/coach/chats/ClientChatScreen';
+import CoachChatsScreen from '../screens/coach/chats/CoachChatsScreen';
+import { useUnreadMessageCount } from '../src/hooks/chat/useThreads';
+import { ACCOUNT_ROUTES } from './accountRoutes';
+import AppTabs from './AppTabs';
+
+const TABS = {
+  Chats: { component: CoachChatsScreen, icon: 'chatbubbles', path: 'chats' },
+};
+
+const CoachTabs = () => <AppTabs tabs={TABS} badgeCounts={{ Chats: useUnreadMessageCount() }} />;
+
+export const COACH_ROUTES = {
+  Tabs: { component: CoachTabs, routes: TABS },
+  ...ACCOUNT_ROUTES,
+  ClientChat: { component: ClientChatScreen, path: 'clients/:memberId/chat' },
+};
