@@ -2,7 +2,7 @@ from collections.abc import Iterator, Sequence
 from datetime import date, datetime, timedelta
 from random import Random
 from typing import NamedTuple
-from uuid import uuid4
+from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -73,14 +73,18 @@ CLIENT_TARGETS = [
 ]
 
 
+def generate_entry_id(created_at: datetime, random: Random) -> UUID:
+    """Like the phone's UUIDv7, the id starts with the epoch milliseconds, so entries added later sort after it."""
+    return UUID(int=round(created_at.timestamp() * 1000) << 80 | random.getrandbits(80))
+
+
 def generate_day_entries(member: User, logged_at: datetime, meals: Sequence[Meal] = tuple(Meal)) -> Iterator[FoodEntry]:
     random = Random(f"{member.name} {logged_at.date()}")
-    entry_ids = sorted(uuid4() for _ in PORTION_CHOICES)
-    for entry_id, (meal, portions) in zip(entry_ids, PORTION_CHOICES, strict=True):
+    for index, (meal, portions) in enumerate(PORTION_CHOICES):
         if meal in meals:
             portion = random.choice(portions)
             body = FoodEntryInput(**portion._asdict(), date=logged_at.date(), meal=meal, updated_at=logged_at)
-            yield build_entry(member.id, entry_id, body)
+            yield build_entry(member.id, generate_entry_id(logged_at + timedelta(milliseconds=index), random), body)
 
 
 def generate_past_entries(member: User, now: datetime, day_count: int) -> Iterator[FoodEntry]:
