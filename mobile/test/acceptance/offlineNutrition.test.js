@@ -20,6 +20,11 @@ const chooseFormDate = async (device, date) => {
   await device.pickDate(date);
 };
 
+const waitUntilRecentFoodsAreCached = ({ adapters }) =>
+  waitFor(async () =>
+    expect(await adapters.storage.getAllKeys()).toContainEqual(expect.stringContaining('"recent"')),
+  );
+
 const launchWithRejectedEntry = async () => {
   const context = await launchWithFoods(server, []);
   await pressButton('Add');
@@ -67,6 +72,7 @@ describe('food without a connection', () => {
 
   it('adds a recent food to the chosen meal with one tap', async () => {
     const { api, device } = await launchWithFoods(server, [{ ...OATS, date: '2027-03-01' }]);
+    await waitUntilRecentFoodsAreCached(device);
     await device.goOffline();
     await renderApp(device);
     await pressButton('Add food');

@@ -26,11 +26,16 @@ const addLargeMeal = async page => {
 const findFirstEntry = page => page.getByText(/ g · P/).first();
 
 const swipeFirstEntry = async page => {
+  await findFirstEntry(page).hover();
   const { x, y } = await findFirstEntry(page).boundingBox();
   await page.mouse.move(x + 200, y);
   await page.mouse.down();
   await page.mouse.move(x + 80, y, { steps: 8 });
   await page.mouse.up();
+  await page
+    .getByLabel(/^Delete /)
+    .first()
+    .hover();
 };
 
 const buildClientLink = async tools =>

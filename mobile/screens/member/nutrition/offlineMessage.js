@@ -1,1 +1,1 @@
-export const FOOD_OFFLINE_MESSAGE = 'You’re offline. Food syncs when you’re back.';
+export const FOOD_OFFLINE_MESSAGE = 'You’re offline. Food will sync later.';

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import {
   AppText,
   Column,
@@ -10,6 +12,8 @@ import {
 import { MACROS } from '../../../src/domain/nutrition/macros';
 import { formatNumber } from '../../../src/utils/numbers';
 
+// Below this window width, a display-size total leaves no room for the badge beside it.
+const MIN_DISPLAY_WIDTH = 375;
 const BAR_COLORS = { kcal: 'primary', proteinG: 'protein', carbsG: 'carbs', fatG: 'fat' };
 
 /** The total of an incomplete day is a lower bound ("410+"), or a dash without entries. */
@@ -50,13 +54,12 @@ const MacroColumn = ({ day, macro: { field, label } }) => (
       {label}
     </AppText>
     {day.target && <TargetBar day={day} field={field} label={label} unit="g" />}
-    <AppText variant="bodyStrong">
-      {formatTotal(day, field)}
-      <AppText
-        variant="caption"
-        color="textSubtle"
-      >{` ${formatTargetSuffix(day, field, 'g')}`}</AppText>
-    </AppText>
+    <Row gap="xs" align="baseline" isWrapping>
+      <AppText variant="bodyStrong">{formatTotal(day, field)}</AppText>
+      <AppText variant="caption" color="textSubtle">
+        {formatTargetSuffix(day, field, 'g')}
+      </AppText>
+    </Row>
     {day.target && day.isComplete && computeExcess(day, field) > 0 && (
       <AppText variant="captionStrong" color="danger">
         {formatNumber(computeExcess(day, field))} g over
@@ -71,28 +74,31 @@ const NutritionSummaryCard = ({
   isCompact = false,
   noTargetText = 'No target from your coach yet',
   onPress,
-}) => (
-  <SurfaceCard onPress={onPress}>
-    <Row justify="space-between" isWrapping>
-      <Quantity
-        variant={isCompact ? 'title' : 'display'}
-        value={formatTotal(day, 'kcal')}
-        unit={formatTargetSuffix(day, 'kcal', 'kcal')}
-      />
-      {day.target && day.isComplete && <KcalBalanceBadge day={day} />}
-    </Row>
-    {day.target && <TargetBar day={day} field="kcal" label="Calories" unit="kcal" />}
-    <Row gap="md" align="flex-start">
-      {MACROS.map(macro => (
-        <MacroColumn key={macro.field} day={day} macro={macro} />
-      ))}
-    </Row>
-    {day.target === null && (
-      <AppText variant="caption" color="textSubtle">
-        {noTargetText}
-      </AppText>
-    )}
-  </SurfaceCard>
-);
+}) => {
+  const { width } = useWindowDimensions();
+  return (
+    <SurfaceCard onPress={onPress}>
+      <Row justify="space-between" isWrapping>
+        <Quantity
+          variant={isCompact || width < MIN_DISPLAY_WIDTH ? 'title' : 'display'}
+          value={formatTotal(day, 'kcal')}
+          unit={formatTargetSuffix(day, 'kcal', 'kcal')}
+        />
+        {day.target && day.isComplete && <KcalBalanceBadge day={day} />}
+      </Row>
+      {day.target && <TargetBar day={day} field="kcal" label="Calories" unit="kcal" />}
+      <Row gap="md" align="flex-start">
+        {MACROS.map(macro => (
+          <MacroColumn key={macro.field} day={day} macro={macro} />
+        ))}
+      </Row>
+      {day.target === null && (
+        <AppText variant="caption" color="textSubtle">
+          {noTargetText}
+        </AppText>
+      )}
+    </SurfaceCard>
+  );
+};
 
 export default NutritionSummaryCard;
