@@ -1,5 +1,7 @@
 import ClientChatScreen from '../screens/coach/chats/ClientChatScreen';
 import CoachChatsScreen from '../screens/coach/chats/CoachChatsScreen';
+import ClientNutritionScreen from '../screens/coach/nutrition/ClientNutritionScreen';
+import NutritionTargetFormScreen from '../screens/coach/nutrition/NutritionTargetFormScreen';
 import { useUnreadMessageCount } from '../src/hooks/chat/useThreads';
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import AppTabs from './AppTabs';
@@ -14,4 +16,6 @@ export const COACH_ROUTES = {
   Tabs: { component: CoachTabs, routes: TABS },
   ...ACCOUNT_ROUTES,
   ClientChat: { component: ClientChatScreen, path: 'clients/:memberId/chat' },
+  ClientNutrition: { component: ClientNutritionScreen, path: 'clients/:memberId/nutrition' },
+  NutritionTargetForm: { component: NutritionTargetFormScreen },
 };

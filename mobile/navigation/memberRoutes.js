@@ -8,6 +8,9 @@ import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
 import WorkoutLoggerScreen from '../screens/member/logger/WorkoutLoggerScreen';
 import WorkoutNoteScreen from '../screens/member/logger/WorkoutNoteScreen';
 import WorkoutSummaryScreen from '../screens/member/logger/WorkoutSummaryScreen';
+import AddFoodScreen from '../screens/member/nutrition/AddFoodScreen';
+import EditFoodScreen from '../screens/member/nutrition/EditFoodScreen';
+import NutritionScreen from '../screens/member/nutrition/NutritionScreen';
 import PassScreen from '../screens/member/pass/PassScreen';
 import TrainScreen from '../screens/member/train/TrainScreen';
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
@@ -20,6 +23,7 @@ import AppTabs from './AppTabs';
 const TABS = {
   Home: { component: MemberHomeScreen, icon: 'home', path: 'home' },
   Train: { component: TrainScreen, icon: 'barbell', path: 'train/:section?' },
+  Nutrition: { component: NutritionScreen, icon: 'restaurant', path: 'nutrition' },
   Chat: { component: MemberChatScreen, icon: 'chatbubble-ellipses', path: 'chat' },
 };
 
@@ -42,4 +46,6 @@ export const MEMBER_ROUTES = {
   WorkoutNote: { component: WorkoutNoteScreen },
   WorkoutLog: { component: WorkoutLogScreen, path: 'logs/:logId' },
   ExerciseHistory: { component: ExerciseHistoryScreen, path: 'exercises/:exerciseId' },
+  AddFood: { component: AddFoodScreen },
+  EditFood: { component: EditFoodScreen },
 };

@@ -9,6 +9,7 @@ from dev.seed.announcements import seed_announcements
 from dev.seed.avatars import seed_avatars
 from dev.seed.chat import seed_chat
 from dev.seed.invitations import seed_invitations
+from dev.seed.nutrition import seed_nutrition
 from dev.seed.workouts import seed_workouts
 from topset.core.database import Database
 from topset.core.settings import Settings
@@ -23,5 +24,6 @@ async def seed_database_if_empty(settings: Settings) -> None:
         await seed_avatars(session, settings, club)
         await seed_invitations(session, club, settings)
         await seed_workouts(session, club)
+        await seed_nutrition(session, club)
         await seed_announcements(session, club)
         await seed_chat(session, settings, club)

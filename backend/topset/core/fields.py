@@ -1,6 +1,6 @@
 """Input types that reject what PostgreSQL or JSON cannot represent. Add limits with `Field`, so OpenAPI lists them."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, EmailStr, Field, StringConstraints
@@ -21,3 +21,4 @@ Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 Integer = Annotated[int, Field(strict=True)]
 Number = Annotated[float, Field(strict=True, allow_inf_nan=False)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
+CalendarDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]

@@ -1,19 +1,16 @@
 from datetime import date
-from typing import Annotated
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from topset.core.fields import MAX_YEAR, MIN_YEAR, Text
+from topset.core.fields import CalendarDate, Text
 from topset.core.schemas import Schema
 from topset.memberships.models import MembershipStatus
-
-MembershipDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 
 
 class MembershipInput(Schema):
     plan_name: Text = Field(min_length=1, max_length=80)
-    start_date: MembershipDate
-    end_date: MembershipDate | None
+    start_date: CalendarDate
+    end_date: CalendarDate | None
     status: MembershipStatus
 
     @field_validator("end_date")

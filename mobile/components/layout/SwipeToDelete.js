@@ -7,9 +7,9 @@ import PressableArea from '../primitives/PressableArea';
 
 /**
  * Reveals a delete button named `label` when the row is swiped left. The screen must offer the same
- * deletion without a gesture.
+ * deletion without a gesture. `onOpenChange` gets true as a swipe starts and false once the row has closed.
  */
-const SwipeToDelete = ({ label, onDelete, children }) => {
+const SwipeToDelete = ({ label, onDelete, onOpenChange, children }) => {
   const styles = useThemedStyles(createStyles);
   const renderDeleteButton = () => (
     <PressableArea label={label} onPress={() => onDelete()} style={styles.button}>
@@ -20,6 +20,8 @@ const SwipeToDelete = ({ label, onDelete, children }) => {
     <Swipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => onOpenChange?.(true)}
+      onSwipeableClose={() => onOpenChange?.(false)}
       childrenContainerStyle={styles.row}
     >
       {children}

@@ -2,6 +2,8 @@ import { useSession } from '../context/SessionContext';
 import { useThreads } from './chat/useThreads';
 import { useMessageHistory } from './chat/useTimeline';
 import { useAvatarUri } from './images/useImageUri';
+import { useNutritionTargets } from './nutrition/useNutritionTargets';
+import { useRecentFoodsQuery } from './nutrition/useRecentFoods';
 import { useCurrentUser } from './useCurrentUser';
 import { useTrainingProgress } from './workouts/useTrainingProgress';
 import { useWorkoutLogs } from './workouts/useWorkoutLogs';
@@ -13,4 +15,6 @@ export const useMemberOfflineData = () => {
   useMessageHistory(useThreads().data?.find(thread => thread.isOpen));
   useTrainingProgress(userId);
   useWorkoutLogs(userId);
+  useNutritionTargets(userId);
+  useRecentFoodsQuery();
 };

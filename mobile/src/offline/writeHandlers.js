@@ -8,6 +8,7 @@ import {
   sendMessageReadWrite,
   sendMessageWrite,
 } from './chat/chatWrites';
+import { FOOD_ENTRY_WRITE, sendFoodEntryWrite } from './nutrition/foodEntryWrite';
 import { sendWorkoutLogWrite, WORKOUT_LOG_WRITE } from './workouts/workoutLogWrite';
 
 /**
@@ -18,5 +19,6 @@ export const WRITE_HANDLERS = {
   [ANNOUNCEMENT_READ_WRITE]: sendAnnouncementReadWrite,
   [MESSAGE_READ_WRITE]: sendMessageReadWrite,
   [MESSAGE_WRITE]: sendMessageWrite,
+  [FOOD_ENTRY_WRITE]: sendFoodEntryWrite,
   [WORKOUT_LOG_WRITE]: sendWorkoutLogWrite,
 };

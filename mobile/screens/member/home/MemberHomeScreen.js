@@ -5,6 +5,7 @@ import { useToday } from '../../../src/hooks/useToday';
 import { formatLongDate } from '../../../src/utils/dates';
 import AccountButton from '../../shared/account/AccountButton';
 import LatestAnnouncements from '../announcements/LatestAnnouncements';
+import TodayNutrition from './TodayNutrition';
 
 const MemberHomeScreen = ({ navigation }) => {
   const [firstName] = useCurrentUser().name.split(' ');
@@ -31,6 +32,7 @@ const MemberHomeScreen = ({ navigation }) => {
       }
     >
       <ScrollContent onRefresh={refetchActiveQueries}>
+        <TodayNutrition />
         <LatestAnnouncements />
       </ScrollContent>
     </ScreenLayout>
