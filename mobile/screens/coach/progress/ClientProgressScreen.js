@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppHeader, ScreenLayout, SegmentedControl } from '../../../components';
+import { DEFAULT_BODY_METRIC } from '../../../src/domain/progress/measurements';
+import { spacing } from '../../../src/theme';
+import GoalList from '../../shared/progress/GoalList';
+import MeasurementSection from '../../shared/progress/MeasurementSection';
+import PhotoSection from '../../shared/progress/PhotoSection';
+import { getProgressSection, PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+
+const ClientProgressScreen = ({ navigation, route }) => {
+  const { memberId } = route.params;
+  const section = getProgressSection(route);
+  const [metric, setMetric] = useState(DEFAULT_BODY_METRIC);
+
+  return (
+    <ScreenLayout header={<AppHeader title="Progress" />}>
+      <View style={styles.sections}>
+        <SegmentedControl
+          options={PROGRESS_SECTIONS}
+          value={section}
+          onChange={value => navigation.setParams({ section: value })}
+        />
+      </View>
+      {section === 'goals' && <GoalList memberId={memberId} />}
+      {section === 'measurements' && (
+        <MeasurementSection memberId={memberId} metric={metric} onMetricChange={setMetric} />
+      )}
+      {section === 'photos' && <PhotoSection memberId={memberId} />}
+    </ScreenLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
+
+export default ClientProgressScreen;
