@@ -83,7 +83,7 @@ export const convertToGoal = values => {
     direction: inferDirection(values),
     deadline,
   };
-  return { ...goal, title: title ?? buildDefaultTitle({ ...goal, exerciseName: exercise?.name }) };
+  return { ...goal, title: title || buildDefaultTitle({ ...goal, exerciseName: exercise?.name }) };
 };
 
 export const convertToGoalInputs = goal => {

@@ -1,0 +1,103 @@
+import { chooseLibraryImage, denyCamera } from '../imageActions.js';
+import { fillField, pressButton, scrollToTop, selectSegment } from '../pageActions.js';
+
+const LONG_TITLE = 'Fit into the suit again before my sister’s wedding in Lisbon';
+
+const pressText = (page, text) => page.getByText(text, { exact: true }).first().click();
+const getFrontPhotos = page => page.getByRole('button', { name: /^Front photo/ });
+
+const selectFirstPhoto = async page => {
+  await pressButton(page, 'Compare');
+  await getFrontPhotos(page).first().click();
+};
+
+const buildClientLink = section => async tools =>
+  `topset://clients/${(await tools.callApi('member', 'GET', '/me')).id}/progress?section=${section}`;
+
+const buildSectionScenes = (section, scenes) =>
+  [
+    { name: 'list' },
+    { name: 'empty', login: 'newMember' },
+    { name: 'loading', setUp: tools => tools.stallRequests(`/${section}`) },
+    { name: 'error', setUp: tools => tools.failRequests(`/${section}`) },
+    { name: 'offline', prepare: (page, tools) => tools.goOffline() },
+    { name: 'coach', login: 'coach', link: buildClientLink(section) },
+    ...scenes,
+  ].map(scene => ({
+    login: 'member',
+    link: `topset://progress/${section}`,
+    ...scene,
+    name: `${section}-${scene.name}`,
+  }));
+
+export default [
+  ...buildSectionScenes('goals', [
+    { name: 'finished', prepare: page => scrollToTop(page.getByText('Row 5 km')) },
+    { name: 'actions', prepare: page => pressText(page, 'Get to 70 kg') },
+    {
+      name: 'long-name',
+      setUp: async tools => {
+        const page = await tools.callApi('member', 'GET', '/goals');
+        const items = page.items.slice(2).map(goal => ({ ...goal, title: LONG_TITLE }));
+        await tools.answerRequests('/goals', { ...page, items });
+      },
+    },
+    { name: 'form', prepare: page => pressButton(page, 'Add goal') },
+    {
+      name: 'form-errors',
+      prepare: async page => {
+        await pressButton(page, 'Add goal');
+        await selectSegment(page, 'Personal best');
+        await pressButton(page, 'Save');
+      },
+    },
+    {
+      name: 'edit',
+      prepare: async page => {
+        await pressText(page, 'Bench 125 kg');
+        await pressButton(page, 'Edit goal');
+      },
+    },
+  ]),
+  ...buildSectionScenes('measurements', [
+    { name: 'all-time', prepare: page => selectSegment(page, 'All') },
+    { name: 'edit', prepare: page => pressText(page, 'Withings') },
+    {
+      name: 'form-errors',
+      prepare: async page => {
+        await pressButton(page, 'Add measurement');
+        await fillField(page, 'Value', '725');
+        await pressButton(page, 'Save');
+      },
+    },
+  ]),
+  ...buildSectionScenes('photos', [
+    { name: 'viewer', prepare: page => getFrontPhotos(page).first().click() },
+    { name: 'selection', prepare: selectFirstPhoto },
+    {
+      name: 'comparison',
+      prepare: async page => {
+        await selectFirstPhoto(page);
+        await getFrontPhotos(page).last().click();
+      },
+    },
+    {
+      name: 'camera-denied',
+      prepare: async page => {
+        await pressButton(page, 'Add photo');
+        await denyCamera(page);
+      },
+    },
+    {
+      name: 'upload-failed',
+      prepare: async (page, tools) => {
+        const image = await getFrontPhotos(page).first().screenshot();
+        await pressButton(page, 'Add photo');
+        await chooseLibraryImage(page, image);
+        await tools.goOffline();
+        await pressButton(page, 'Save');
+        await page.getByText('Retry').waitFor();
+      },
+    },
+  ]),
+];
