@@ -91,7 +91,10 @@ export default [
     {
       name: 'upload-failed',
       prepare: async (page, tools) => {
-        const image = await getFrontPhotos(page).first().screenshot();
+        await getFrontPhotos(page).first().click();
+        await tools.waitForIdle();
+        const image = await page.getByLabel('Front photo', { exact: true }).screenshot();
+        await pressButton(page, 'Close photo');
         await pressButton(page, 'Add photo');
         await chooseLibraryImage(page, image);
         await tools.goOffline();

@@ -4,11 +4,12 @@ import { useController } from 'react-hook-form';
 import { FieldFrame, PickerButton } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
 import { METRICS_BY_UNIT } from '../../../src/domain/workouts/exerciseProgress';
+import { MAX_ESTIMATE_REPS } from '../../../src/domain/workouts/scoring';
 import { useTrainingProgress } from '../../../src/hooks/workouts/useTrainingProgress';
 import ExercisePickerSheet from '../../shared/workouts/ExercisePickerSheet';
 
 const HINTS = {
-  est1rm: 'The goal follows your best estimated 1RM.',
+  est1rm: `The goal follows your best estimated 1RM, from weighted sets of up to ${MAX_ESTIMATE_REPS} reps.`,
   maxTime: 'The goal follows your longest time, in seconds.',
   maxDistance: 'The goal follows your longest distance, in metres.',
 };

@@ -39,6 +39,7 @@ const GoalList = ({ memberId, onAdd, onSelect }) => {
     <QueryBoundary query={goalsQuery} subject="the goals" skeleton={SKELETON}>
       {goals => (
         <RecordList
+          isGrouped={false}
           items={goals}
           query={goalsQuery}
           renderItem={renderGoal}

@@ -18,7 +18,7 @@ const MeasurementChartCard = ({ metric, points }) => {
     const { value, date } = scrubbedPoint ?? points.at(-1);
     return (
       <TrendHeader
-        label={scrubbedPoint ? label : 'Latest'}
+        label={label}
         badge={<TrendBadge points={visiblePoints} range={range} formatValue={formatValue} />}
         quantity={splitMeasurement(metric, value)}
         caption={formatDateTime(date)}

@@ -4,6 +4,7 @@ import { formatDayInline } from '../../utils/dates';
 import { formatMetricValue, formatResult, METRIC_FORMATS } from '../workouts/formatting';
 import { BODY_METRICS, formatMeasurement } from './measurements';
 
+const NO_BREAK_SPACE = '\u00A0';
 const STATUS_ORDER = ['active', 'achieved', 'abandoned'];
 
 export const sortGoalsByStatus = goals =>
@@ -43,5 +44,6 @@ export const describeGoalState = (goal, today) => {
     return describeCurrentValue(goal);
   }
   const preposition = isGoalOverdue(goal, today) ? 'was due' : 'by';
-  return `${describeCurrentValue(goal)} · ${preposition} ${formatDayInline(goal.deadline)}`;
+  const deadlineText = `${preposition} ${formatDayInline(goal.deadline)}`;
+  return `${describeCurrentValue(goal)} · ${deadlineText.replaceAll(' ', NO_BREAK_SPACE)}`;
 };
