@@ -12,8 +12,10 @@ from topset.core.jobs import Job
 from topset.exercise_history.router import router as exercise_history_router
 from topset.exercises.router import router as exercises_router
 from topset.foods.router import router as foods_router
+from topset.goals.router import router as goals_router
 from topset.health.router import router as health_router
 from topset.log_writes.router import router as log_writes_router
+from topset.measurements.router import router as measurements_router
 from topset.memberships.router import router as memberships_router
 from topset.notifications.jobs import emit_due_notifications, prune_notifications
 from topset.notifications.router import router as notifications_router
@@ -21,6 +23,7 @@ from topset.nutrition_targets.router import router as nutrition_targets_router
 from topset.passes.router import router as passes_router
 from topset.password_codes.router import router as password_codes_router
 from topset.personal_bests.router import router as personal_bests_router
+from topset.photos.router import router as photos_router
 from topset.profile.router import router as profile_router
 from topset.realtime.events import SocketEvent
 from topset.realtime.jobs import disconnect_expiring_sockets
@@ -38,12 +41,15 @@ AUTHENTICATED_ROUTERS = [
     exercise_history_router,
     exercises_router,
     foods_router,
+    goals_router,
     log_writes_router,
+    measurements_router,
     memberships_router,
     notifications_router,
     nutrition_targets_router,
     passes_router,
     personal_bests_router,
+    photos_router,
     profile_router,
     workouts_router,
 ]

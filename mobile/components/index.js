@@ -1,5 +1,7 @@
+export { default as TrendBadge } from './charts/TrendBadge';
 export { default as TrendCard } from './charts/TrendCard';
 export { default as TrendChart } from './charts/TrendChart';
+export { default as TrendHeader } from './charts/TrendHeader';
 export { default as DatePickerDialog } from './forms/DatePickerDialog';
 export { default as FieldFrame } from './forms/FieldFrame';
 export { default as FormChoiceField } from './forms/FormChoiceField';

@@ -12,6 +12,10 @@ import AddFoodScreen from '../screens/member/nutrition/AddFoodScreen';
 import EditFoodScreen from '../screens/member/nutrition/EditFoodScreen';
 import NutritionScreen from '../screens/member/nutrition/NutritionScreen';
 import PassScreen from '../screens/member/pass/PassScreen';
+import GoalFormScreen from '../screens/member/progress/GoalFormScreen';
+import MeasurementFormScreen from '../screens/member/progress/MeasurementFormScreen';
+import MemberProgressScreen from '../screens/member/progress/MemberProgressScreen';
+import PhotoFormScreen from '../screens/member/progress/PhotoFormScreen';
 import TrainScreen from '../screens/member/train/TrainScreen';
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
 import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
@@ -24,6 +28,7 @@ const TABS = {
   Home: { component: MemberHomeScreen, icon: 'home', path: 'home' },
   Train: { component: TrainScreen, icon: 'barbell', path: 'train/:section?' },
   Nutrition: { component: NutritionScreen, icon: 'restaurant', path: 'nutrition' },
+  Progress: { component: MemberProgressScreen, icon: 'stats-chart', path: 'progress/:section?' },
   Chat: { component: MemberChatScreen, icon: 'chatbubble-ellipses', path: 'chat' },
 };
 
@@ -48,4 +53,7 @@ export const MEMBER_ROUTES = {
   ExerciseHistory: { component: ExerciseHistoryScreen, path: 'exercises/:exerciseId' },
   AddFood: { component: AddFoodScreen },
   EditFood: { component: EditFoodScreen },
+  GoalForm: { component: GoalFormScreen },
+  MeasurementForm: { component: MeasurementFormScreen },
+  PhotoForm: { component: PhotoFormScreen },
 };

@@ -10,6 +10,7 @@ from dev.seed.avatars import seed_avatars
 from dev.seed.chat import seed_chat
 from dev.seed.invitations import seed_invitations
 from dev.seed.nutrition import seed_nutrition
+from dev.seed.progress import seed_progress
 from dev.seed.workouts import seed_workouts
 from topset.core.database import Database
 from topset.core.settings import Settings
@@ -27,3 +28,4 @@ async def seed_database_if_empty(settings: Settings) -> None:
         await seed_nutrition(session, club)
         await seed_announcements(session, club)
         await seed_chat(session, settings, club)
+        await seed_progress(session, settings, club)

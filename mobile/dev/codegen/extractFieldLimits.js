@@ -7,6 +7,7 @@ const LIMIT_KEYWORDS = [
   'maxLength',
   'minItems',
   'maxItems',
+  'x-limitsByMetric',
 ];
 
 const findReferencedNames = node => {

@@ -6,6 +6,8 @@ export const createImageCache = ({ api, files, userId }) => {
   const pendingUrisByName = new Map();
   let isCleared = false;
 
+  const buildFileName = ({ url, size }) => `${directory}/${size}${url.replace(/\W/g, '-')}.jpg`;
+
   const findOrDownloadImage = async (name, { url, size, isDurable }) => {
     const fileStore = isDurable ? files.documents : files.cache;
     const cachedUri = await fileStore.findUri(name);
@@ -25,7 +27,7 @@ export const createImageCache = ({ api, files, userId }) => {
      * durable image. Concurrent callers share one download.
      */
     loadImage: image => {
-      const name = `${directory}/${image.size}${image.url.replace(/\W/g, '-')}.jpg`;
+      const name = buildFileName(image);
       if (!pendingUrisByName.has(name)) {
         pendingUrisByName.set(
           name,
@@ -34,6 +36,11 @@ export const createImageCache = ({ api, files, userId }) => {
       }
       return pendingUrisByName.get(name);
     },
+    /** Removes every size of an image that is not durable. */
+    removeImage: url =>
+      Promise.all(
+        ['full', 'thumbnail'].map(size => files.cache.removePath(buildFileName({ url, size }))),
+      ),
     /** Also discards the downloads that finish later. */
     clearImages: () => {
       isCleared = true;
