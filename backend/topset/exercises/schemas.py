@@ -14,6 +14,10 @@ class ExerciseInput(Schema):
     unit: ExerciseUnit
 
 
+class ExerciseEditInput(ExerciseInput):
+    is_archived: bool
+
+
 class ExerciseOutput(Schema):
     id: UUID
     name: str

@@ -1,0 +1,61 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from topset.access.dependencies import CurrentMember, CurrentUser, RequestedMember
+from topset.core.dependencies import CurrentTime, RequestSession
+from topset.core.fields import Timestamp
+from topset.core.pagination import Cursor
+from topset.schedule import service
+from topset.schedule.reminders import Reminders
+from topset.schedule.schemas import ScheduleChangesInput, ScheduledWorkoutInput, ScheduledWorkoutOutput, SchedulePage
+
+router = APIRouter(tags=["schedule"])
+
+RangeStart = Annotated[Timestamp | None, Query(alias="from", description="Inclusive lower bound of `startsAt`")]
+RangeEnd = Annotated[Timestamp | None, Query(alias="to", description="Exclusive upper bound of `startsAt`")]
+
+
+@router.get("/schedule")
+async def list_scheduled_workouts(
+    session: RequestSession,
+    member: RequestedMember,
+    start: RangeStart = None,
+    end: RangeEnd = None,
+    cursor: Cursor = None,
+) -> SchedulePage:
+    return await service.list_workouts(session, member.id, start, end, cursor)
+
+
+@router.post("/schedule", status_code=201)
+async def create_scheduled_workout(
+    session: RequestSession, reminders: Reminders, member: CurrentMember, body: ScheduledWorkoutInput, now: CurrentTime
+) -> ScheduledWorkoutOutput:
+    return await service.create_workout(session, reminders, member, body, now)
+
+
+@router.get("/schedule/{id}")
+async def get_scheduled_workout(session: RequestSession, user: CurrentUser, id: UUID) -> ScheduledWorkoutOutput:
+    return ScheduledWorkoutOutput.model_validate(await service.get_workout(session, user, id))
+
+
+@router.patch("/schedule/{id}")
+async def update_scheduled_workout(
+    session: RequestSession,
+    reminders: Reminders,
+    member: CurrentMember,
+    id: UUID,
+    body: ScheduleChangesInput,
+    now: CurrentTime,
+) -> ScheduledWorkoutOutput:
+    """Replaces the reminder. A workout that is done returns 409."""
+    workout = await service.get_workout(session, member, id, for_update=True)
+    return await service.update_workout(session, reminders, workout, body, now)
+
+
+@router.delete("/schedule/{id}", status_code=204)
+async def delete_scheduled_workout(
+    session: RequestSession, reminders: Reminders, member: CurrentMember, id: UUID
+) -> None:
+    await service.delete_workout(session, reminders, await service.get_workout(session, member, id, for_update=True))
