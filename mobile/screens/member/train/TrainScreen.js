@@ -1,17 +1,21 @@
 import { ActionButton, ScreenLayout, SegmentedControl, TabHeader } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
 import { useStartWorkout } from '../../../src/hooks/workouts/useStartWorkout';
+import ScheduleView from '../../shared/schedule/ScheduleView';
 import PersonalBestList from '../../shared/workouts/PersonalBestList';
 import WorkoutHistoryList from '../../shared/workouts/WorkoutHistoryList';
+import AssignedPlanList from './AssignedPlanList';
 
 const SECTIONS = [
+  { value: 'calendar', label: 'Calendar' },
+  { value: 'plans', label: 'Plans' },
   { value: 'history', label: 'History' },
   { value: 'bests', label: 'Bests' },
 ];
 
 const TrainScreen = ({ navigation, route }) => {
   const { userId } = useSession();
-  const { startWorkout, startPastWorkout } = useStartWorkout();
+  const { startWorkout, startScheduledWorkout, startPastWorkout } = useStartWorkout();
   const section = route.params?.section ?? SECTIONS[0].value;
 
   return (
@@ -38,6 +42,14 @@ const TrainScreen = ({ navigation, route }) => {
         </TabHeader>
       }
     >
+      {section === 'calendar' && (
+        <ScheduleView
+          memberId={userId}
+          onSchedule={date => navigation.navigate('ScheduleForm', { date })}
+          onStart={startScheduledWorkout}
+        />
+      )}
+      {section === 'plans' && <AssignedPlanList onStartWorkout={startWorkout} />}
       {section === 'history' && (
         <WorkoutHistoryList memberId={userId} onLogPastWorkout={startPastWorkout} />
       )}

@@ -4,6 +4,7 @@ import fieldLimits from '../../api/fieldLimits.json';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useSession } from '../../context/SessionContext';
 import { useToastQueue } from '../../context/ToastQueueContext';
+import { buildReminderUrl } from '../../domain/coaching/schedule';
 import { buildLogFromDraft, countDraftSets, parseCompletedSets } from '../../domain/workouts/draft';
 import { describePersonalBests, formatSet } from '../../domain/workouts/formatting';
 import { detectPersonalBest, isImplausibleGain } from '../../domain/workouts/personalBests';
@@ -57,7 +58,7 @@ const detectDraftPersonalBests = (draft, progressById) =>
 export const useFinishWorkout = (draft, progressById) => {
   const navigation = useNavigation();
   const { dialogs, haptics } = useAdapters();
-  const { userId } = useSession();
+  const { userId, notificationManager } = useSession();
   const { enqueueToast } = useToastQueue();
   const { saveRecord } = useLogWrites();
   const { closeDraft } = useDraftActions();
@@ -91,6 +92,10 @@ export const useFinishWorkout = (draft, progressById) => {
     }
 
     await saveRecord(buildLogFromDraft(draft));
+    if (draft.scheduledWorkoutId) {
+      // The server cancels the reminder too, but offline the phone's own alarm would still fire.
+      notificationManager.cancelNotifications(buildReminderUrl(draft.scheduledWorkoutId));
+    }
     if (draft.updatedAt) {
       navigation.goBack();
     } else {

@@ -1,0 +1,18 @@
+import { AppHeader, QueryBoundary, ScreenLayout } from '../../../components';
+import { useClient } from '../../../src/hooks/coaching/useClients';
+
+/** The frame of a coach's read-only view of one member. Without access, the access error replaces `children`. */
+const ClientViewLayout = ({ memberId, title, children }) => {
+  const clientQuery = useClient(memberId);
+  const firstName = clientQuery.data?.name.split(' ')[0];
+
+  return (
+    <ScreenLayout header={<AppHeader title={firstName ? `${title} · ${firstName}` : title} />}>
+      <QueryBoundary query={clientQuery} subject="this client">
+        {() => children}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+};
+
+export default ClientViewLayout;

@@ -1,0 +1,17 @@
+/** The rows of a client's overview. Each opens `routeName` with `{memberId}`. */
+export const CLIENT_LINKS = [
+  { routeName: 'ClientWorkouts', icon: 'barbell', title: 'Workouts', subtitle: 'Every logged set' },
+  {
+    routeName: 'ClientBests',
+    icon: 'trophy',
+    tone: 'personalBest',
+    title: 'Personal bests',
+    subtitle: 'Records and charts',
+  },
+  {
+    routeName: 'ClientSchedule',
+    icon: 'calendar',
+    title: 'Schedule',
+    subtitle: 'Planned, done and missed',
+  },
+];

@@ -1,0 +1,78 @@
+import {
+  FormChoiceField,
+  FormDateField,
+  FormScreen,
+  FormTextField,
+  Column,
+  Row,
+} from '../../../components';
+import { useSession } from '../../../src/context/SessionContext';
+import { useToastQueue } from '../../../src/context/ToastQueueContext';
+import {
+  buildScheduledWorkout,
+  createScheduleInputs,
+  listReminderOptions,
+  SCHEDULE_PARSERS,
+  validateStartTime,
+} from '../../../src/domain/coaching/scheduleInputs';
+import { usePlanAssignments } from '../../../src/hooks/coaching/usePlanAssignments';
+import { useScheduleWrites } from '../../../src/hooks/coaching/useScheduleWrites';
+import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
+import { formatDateTime } from '../../../src/utils/dates';
+import NotificationPrompt from '../../shared/notifications/NotificationPrompt';
+import { SCHEDULE_ERROR_MESSAGES } from '../../shared/schedule/scheduleErrorMessages';
+import PlanDayField from './PlanDayField';
+
+/** Edits the `workout` parameter if it has an id; otherwise it and `date` prefill a new one. */
+const ScheduleFormScreen = ({ navigation, route }) => {
+  const { workout = {}, date } = route.params ?? {};
+  const { saveWorkout } = useScheduleWrites();
+  const { enqueueToast } = useToastQueue();
+  const assignments = usePlanAssignments(useSession().userId).data;
+  const defaultValues = createScheduleInputs(workout, date);
+  const form = useValidatedForm({
+    defaultValues,
+    parsers: SCHEDULE_PARSERS,
+    validate: values => validateStartTime(values, workout.startsAt),
+  });
+
+  const confirmAndClose = ({ title, startsAt }) => {
+    enqueueToast({ title: 'Workout scheduled', message: `${title} · ${formatDateTime(startsAt)}` });
+    navigation.goBack();
+  };
+
+  return (
+    <FormScreen
+      title={workout.id ? 'Edit workout' : 'Schedule'}
+      form={form}
+      submitLabel={workout.id ? 'Save' : 'Add to calendar'}
+      onSubmit={values => saveWorkout(workout.id, buildScheduledWorkout(values))}
+      onSaved={confirmAndClose}
+      errorMessages={SCHEDULE_ERROR_MESSAGES}
+    >
+      {assignments?.length > 0 && (
+        <PlanDayField
+          assignments={assignments}
+          onChange={title => form.setValue('title', title, { shouldValidate: true })}
+        />
+      )}
+      <FormTextField name="title" label="Name" enterKeyHint="done" selectTextOnFocus />
+      <Row gap="md" align="flex-start">
+        <Column isFlexible>
+          <FormDateField name="date" label="Date" />
+        </Column>
+        <Column isFlexible>
+          <FormDateField name="time" label="Time" mode="time" />
+        </Column>
+      </Row>
+      <FormChoiceField
+        name="reminderMinutes"
+        label="Remind me before"
+        options={listReminderOptions(defaultValues.reminderMinutes)}
+      />
+      <NotificationPrompt message="Get a reminder before each workout." needsExactAlarms />
+    </FormScreen>
+  );
+};
+
+export default ScheduleFormScreen;
