@@ -67,3 +67,13 @@ async def test_moving_a_missed_workout_to_the_future_makes_it_planned(app, membe
     await member.patch(f"/schedule/{workout['id']}", json=build_scheduled_workout(member))
 
     assert await get_schedule_state(member, workout) == ("planned", None)
+
+
+async def test_batch_with_one_invalid_workout_creates_none(coach, member):
+    plan_id = (await assign_plan(coach, member))["planId"]
+    workouts = [build_scheduled_workout(member, planId=plan_id, dayIndex=day_index) for day_index in (0, 1)]
+
+    response = await member.post("/schedule/batches", json={"workouts": workouts})
+
+    assert response.status_code == 422
+    assert await member.list_items("/schedule") == []

@@ -9,7 +9,13 @@ from topset.core.fields import Timestamp
 from topset.core.pagination import Cursor
 from topset.schedule import service
 from topset.schedule.reminders import Reminders
-from topset.schedule.schemas import ScheduleChangesInput, ScheduledWorkoutInput, ScheduledWorkoutOutput, SchedulePage
+from topset.schedule.schemas import (
+    ScheduleBatchInput,
+    ScheduleChangesInput,
+    ScheduledWorkoutInput,
+    ScheduledWorkoutOutput,
+    SchedulePage,
+)
 
 router = APIRouter(tags=["schedule"])
 
@@ -33,6 +39,14 @@ async def create_scheduled_workout(
     session: RequestSession, reminders: Reminders, member: CurrentMember, body: ScheduledWorkoutInput, now: CurrentTime
 ) -> ScheduledWorkoutOutput:
     return await service.create_workout(session, reminders, member, body, now)
+
+
+@router.post("/schedule/batches", status_code=201)
+async def create_scheduled_workouts(
+    session: RequestSession, reminders: Reminders, member: CurrentMember, body: ScheduleBatchInput, now: CurrentTime
+) -> list[ScheduledWorkoutOutput]:
+    """Creates all of `workouts` or none. The phone expands a weekly repeat, because it knows the member's time zone."""
+    return [await service.create_workout(session, reminders, member, workout, now) for workout in body.workouts]
 
 
 @router.get("/schedule/{id}")

@@ -26,6 +26,10 @@ class ScheduledWorkoutInput(Schema):
     day_index: DayIndex | None = None
 
 
+class ScheduleBatchInput(Schema):
+    workouts: list[ScheduledWorkoutInput] = Field(min_length=1, max_length=12)
+
+
 class ScheduleChangesInput(Schema):
     """An omitted field keeps its value. The statuses `done` and `missed` are derived from logs and from the time."""
 

@@ -10,10 +10,11 @@ export const fetchSchedule = (api, { memberId, from, to }) =>
 export const fetchScheduledWorkout = (api, workoutId) => api.get(`/schedule/${workoutId}`);
 
 /**
- * @param {Schemas['ScheduledWorkoutInput']} values
- * @returns {Promise<Schemas['ScheduledWorkoutOutput']>}
+ * @param {Schemas['ScheduledWorkoutInput'][]} workouts
+ * @returns {Promise<Schemas['ScheduledWorkoutOutput'][]>}
  */
-export const createScheduledWorkout = (api, values) => api.post('/schedule', values);
+export const createScheduledWorkouts = (api, workouts) =>
+  api.post('/schedule/batches', { workouts });
 
 /**
  * @param {Schemas['ScheduleChangesInput']} changes

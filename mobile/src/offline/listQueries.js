@@ -1,7 +1,7 @@
 import { mergeRecords } from '../domain/recordMerge';
 
-/** Puts a saved or deleted `record` into a cached array, so that it shows even if the refetch that follows fails. */
-export const mergeIntoListQuery = (queryClient, queryKey, record) => {
-  queryClient.setQueryData(queryKey, records => records && mergeRecords(records, [record]));
+/** Puts saved or deleted `changedRecords` into a cached array, so that they show even if the refetch that follows fails. */
+export const mergeIntoListQuery = (queryClient, queryKey, ...changedRecords) => {
+  queryClient.setQueryData(queryKey, records => records && mergeRecords(records, changedRecords));
   queryClient.invalidateQueries({ queryKey });
 };

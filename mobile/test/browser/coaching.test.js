@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import { fillField, pressButton } from '../../dev/screenshots/pageActions.js';
+import { fillField, pressButton, selectSegment } from '../../dev/screenshots/pageActions.js';
 import { setUpEnvironment } from './setUpEnvironment.js';
 
 const environment = setUpEnvironment();
@@ -30,23 +30,26 @@ it('lets a coach build a plan and assign it to a client', async () => {
   assert.deepEqual(errors, []);
 });
 
-it('shows the day of Berlin’s clock change once, with its workout at 09:00', async () => {
+it('shows the day of Berlin’s clock change once, and repeats a workout across it at 09:00', async () => {
   const { page, tools, errors } = await environment.openPhone();
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Berlin' });
-  await page.clock.setSystemTime('2027-10-27T10:00:00Z');
+  await page.clock.setSystemTime('2027-10-20T10:00:00Z');
   await tools.launchApp('topset://train/calendar');
   await tools.signIn('newMember');
 
-  await pressButton(page, 'Sunday 31 October');
+  await pressButton(page, 'Sunday 24 October');
   await pressButton(page, 'Schedule a workout');
   await pressButton(page, 'Time: 18:00');
   await tools.pickDate('09:00');
+  await selectSegment(page, '4 weeks');
   await pressButton(page, 'Add to calendar');
+  await pressButton(page, 'Sunday 31 October, Planned');
   await page.getByText('Sun 31 Oct · 09:00').waitFor();
 
-  const [workout] = (await tools.callApi('newMember', 'GET', '/schedule')).items;
-  assert.equal(workout.startsAt, '2027-10-31T08:00:00Z');
+  const [first, second] = (await tools.callApi('newMember', 'GET', '/schedule')).items;
+  assert.equal(first.startsAt, '2027-10-24T07:00:00Z');
+  assert.equal(second.startsAt, '2027-10-31T08:00:00Z');
   assert.equal(await page.getByLabel('Sunday 31 October').count(), 1);
   assert.equal(await page.getByLabel(/^\w+day \d+ October/).count(), 31);
   assert.deepEqual(errors, []);

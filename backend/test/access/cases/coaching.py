@@ -39,6 +39,10 @@ async def prepare_plan_day_workout(actors):
     return {"json": build_scheduled_workout(actors.member, planId=assignment["planId"], dayIndex=0)}
 
 
+async def prepare_workout_batch(actors):
+    return {"json": {"workouts": [(await prepare_plan_day_workout(actors))["json"]]}}
+
+
 async def prepare_workout_url(actors):
     workout = await schedule_workout(actors.member)
     return {"url": f"/schedule/{workout['id']}"}
@@ -63,6 +67,7 @@ CASES = [
     AccessCase("DELETE", "/plan-assignments/{id}", {"coach"}, prepare_assignment_url),
     AccessCase("GET", "/schedule", MEMBER_AND_COACH, prepare_member_query),
     AccessCase("POST", "/schedule", {"member"}, prepare_plan_day_workout),
+    AccessCase("POST", "/schedule/batches", {"member"}, prepare_workout_batch),
     AccessCase("GET", "/schedule/{id}", MEMBER_AND_COACH, prepare_workout_url),
     AccessCase("PATCH", "/schedule/{id}", {"member"}, prepare_workout_edit),
     AccessCase("DELETE", "/schedule/{id}", {"member"}, prepare_workout_url),

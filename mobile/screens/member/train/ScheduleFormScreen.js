@@ -12,6 +12,8 @@ import {
   buildScheduledWorkout,
   createScheduleInputs,
   listReminderOptions,
+  REPEAT_OPTIONS,
+  repeatWorkoutWeekly,
   SCHEDULE_PARSERS,
   validateStartTime,
 } from '../../../src/domain/coaching/scheduleInputs';
@@ -24,9 +26,9 @@ import { SCHEDULE_ERROR_MESSAGES } from '../../shared/schedule/scheduleErrorMess
 import PlanDayField from './PlanDayField';
 
 /** Edits the `workout` parameter if it has an id; otherwise it and `date` prefill a new one. */
-const ScheduleFormScreen = ({ navigation, route }) => {
+const ScheduleFormScreen = ({ route }) => {
   const { workout = {}, date } = route.params ?? {};
-  const { saveWorkout } = useScheduleWrites();
+  const { addWorkouts, editWorkout } = useScheduleWrites();
   const { enqueueToast } = useToastQueue();
   const assignments = usePlanAssignments(useSession().userId).data;
   const defaultValues = createScheduleInputs(workout, date);
@@ -36,9 +38,15 @@ const ScheduleFormScreen = ({ navigation, route }) => {
     validate: values => validateStartTime(values, workout.startsAt),
   });
 
-  const confirmAndClose = ({ title, startsAt }) => {
-    enqueueToast({ title: 'Workout scheduled', message: `${title} · ${formatDateTime(startsAt)}` });
-    navigation.goBack();
+  const saveWorkouts = async ({ weekCount, ...inputs }) => {
+    const values = buildScheduledWorkout(inputs);
+    await (workout.id
+      ? editWorkout(workout.id, values)
+      : addWorkouts(repeatWorkoutWeekly(values, weekCount)));
+    enqueueToast({
+      title: weekCount > 1 ? `${weekCount} workouts scheduled` : 'Workout scheduled',
+      message: `${values.title} · ${formatDateTime(values.startsAt)}`,
+    });
   };
 
   return (
@@ -46,8 +54,7 @@ const ScheduleFormScreen = ({ navigation, route }) => {
       title={workout.id ? 'Edit workout' : 'Schedule'}
       form={form}
       submitLabel={workout.id ? 'Save' : 'Add to calendar'}
-      onSubmit={values => saveWorkout(workout.id, buildScheduledWorkout(values))}
-      onSaved={confirmAndClose}
+      onSubmit={saveWorkouts}
       errorMessages={SCHEDULE_ERROR_MESSAGES}
     >
       {assignments?.length > 0 && (
@@ -70,6 +77,14 @@ const ScheduleFormScreen = ({ navigation, route }) => {
         label="Remind me before"
         options={listReminderOptions(defaultValues.reminderMinutes)}
       />
+      {!workout.id && (
+        <FormChoiceField
+          name="weekCount"
+          label="Repeat weekly"
+          options={REPEAT_OPTIONS}
+          isSegmented
+        />
+      )}
       <NotificationPrompt message="Get a reminder before each workout." needsExactAlarms />
     </FormScreen>
   );

@@ -8,10 +8,11 @@ import {
   ScrollContent,
   SectionHeading,
 } from '../../../components';
-import { formatWeek, listWeekWorkouts } from '../../../src/domain/coaching/schedule';
+import { formatWeek, splitWeekWorkouts } from '../../../src/domain/coaching/schedule';
 import { useSchedule } from '../../../src/hooks/coaching/useSchedule';
 import { useToday } from '../../../src/hooks/useToday';
 import { useTrainingProgress } from '../../../src/hooks/workouts/useTrainingProgress';
+import { formatLongDate } from '../../../src/utils/dates';
 import ScheduleCalendar from './ScheduleCalendar';
 import ScheduledWorkoutRow from './ScheduledWorkoutRow';
 
@@ -23,29 +24,40 @@ const ScheduleView = ({ memberId, onSchedule, onStart }) => {
   const scheduleQuery = useSchedule(memberId, selectedDate);
   const progressById = useTrainingProgress(memberId).data;
   const openForm = onSchedule && (() => onSchedule(selectedDate));
+  const canSchedule = Boolean(onSchedule) && selectedDate >= today;
 
-  const renderWeek = workouts => (
-    <RowGroup>
-      {workouts.map(workout => (
-        <ScheduledWorkoutRow
-          key={workout.id}
-          workout={workout}
-          today={today}
-          progressById={progressById}
-          onStart={onStart}
-        />
-      ))}
-      {workouts.length === 0 && (
-        <ListRow
-          leading={<IconTile icon="calendar-outline" tone={openForm ? 'primary' : 'neutral'} />}
-          title="Nothing scheduled"
-          subtitle={
-            openForm ? 'Pick a time and we’ll remind you.' : 'This week has no scheduled workouts.'
-          }
-          onPress={openForm}
-        />
+  const renderWorkout = workout => (
+    <ScheduledWorkoutRow
+      key={workout.id}
+      workout={workout}
+      today={today}
+      progressById={progressById}
+      onStart={onStart}
+    />
+  );
+
+  const renderWeek = ({ dayWorkouts, otherWorkouts }) => (
+    <>
+      <RowGroup>
+        {dayWorkouts.map(renderWorkout)}
+        {dayWorkouts.length === 0 && (
+          <ListRow
+            leading={
+              <IconTile icon="calendar-outline" tone={canSchedule ? 'primary' : 'neutral'} />
+            }
+            title="Nothing scheduled"
+            subtitle={canSchedule && 'Pick a time and we’ll remind you.'}
+            onPress={canSchedule && openForm}
+          />
+        )}
+      </RowGroup>
+      {otherWorkouts.length > 0 && (
+        <>
+          <SectionHeading title={formatWeek(selectedDate, today)} />
+          <RowGroup>{otherWorkouts.map(renderWorkout)}</RowGroup>
+        </>
       )}
-    </RowGroup>
+    </>
   );
 
   return (
@@ -57,7 +69,7 @@ const ScheduleView = ({ memberId, onSchedule, onStart }) => {
         onSelectDate={setChosenDate}
       />
       <SectionHeading
-        title={formatWeek(selectedDate, today)}
+        title={selectedDate === today ? 'Today' : formatLongDate(selectedDate)}
         action={
           openForm && {
             label: 'Schedule',
@@ -72,7 +84,7 @@ const ScheduleView = ({ memberId, onSchedule, onStart }) => {
         subject="the schedule"
         skeleton={{ rowCount: 3 }}
       >
-        {workouts => renderWeek(listWeekWorkouts(workouts, selectedDate))}
+        {workouts => renderWeek(splitWeekWorkouts(workouts, selectedDate))}
       </QueryBoundary>
     </ScrollContent>
   );

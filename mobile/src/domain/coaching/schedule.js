@@ -50,8 +50,16 @@ export const getMonthRange = date => ({
 /** The phone stores the schedule from this instant on, which bounds the size of its cache. */
 export const getOfflineRangeStart = () => getMonthRange(moment().subtract(1, 'month')).from;
 
-export const listWeekWorkouts = (workouts, dateKey) =>
-  workouts.filter(workout => moment(dateKey).isSame(workout.startsAt, 'isoWeek'));
+/** Returns the workouts on `dateKey`, and those on the other days of its week. */
+export const splitWeekWorkouts = (workouts, dateKey) => {
+  const weekWorkouts = workouts.filter(workout =>
+    moment(dateKey).isSame(workout.startsAt, 'isoWeek'),
+  );
+  return {
+    dayWorkouts: weekWorkouts.filter(workout => toDateKey(workout.startsAt) === dateKey),
+    otherWorkouts: weekWorkouts.filter(workout => toDateKey(workout.startsAt) !== dateKey),
+  };
+};
 
 /** "This week" or "11 Jan – 17 Jan" */
 export const formatWeek = (dateKey, today) => {

@@ -9,6 +9,11 @@ const DEFAULT_HOUR = 18;
 
 export const FREE_WORKOUT = { planId: null, dayIndex: null, title: 'Workout' };
 
+export const REPEAT_OPTIONS = [1, 4, 8, 12].map(value => ({
+  value,
+  label: value === 1 ? 'Off' : `${value} weeks`,
+}));
+
 export const SCHEDULE_PARSERS = {
   title: createTextParser({
     ...fieldLimits.ScheduledWorkoutInput.title,
@@ -44,6 +49,7 @@ export const createScheduleInputs = (workout, suggestedDate) => {
     date: toDateKey(startsAt),
     time: startsAt,
     reminderMinutes,
+    weekCount: 1,
   };
 };
 
@@ -63,3 +69,10 @@ export const buildScheduledWorkout = ({ planDay, date, time, ...fields }) => ({
   ...planDay,
   startsAt: combineDateAndTime({ date, time }).toISOString(),
 });
+
+/** Adds calendar weeks, so that each workout keeps the local time across a daylight saving change. */
+export const repeatWorkoutWeekly = (workout, weekCount) =>
+  Array.from({ length: weekCount }, (_, weekIndex) => ({
+    ...workout,
+    startsAt: moment(workout.startsAt).add(weekIndex, 'weeks').toISOString(),
+  }));

@@ -1,4 +1,4 @@
-import { createScheduledWorkout, updateScheduledWorkout } from '../../api/schedule';
+import { createScheduledWorkouts, updateScheduledWorkout } from '../../api/schedule';
 import { useSession } from '../../context/SessionContext';
 import { buildReminderUrl } from '../../domain/coaching/schedule';
 import { buildScheduleKey } from '../../offline/coaching/scheduleQueries';
@@ -6,21 +6,19 @@ import { mergeIntoListQuery } from '../../offline/listQueries';
 
 export const useScheduleWrites = () => {
   const { api, queryClient, notificationManager, userId } = useSession();
-  const applyWorkout = workout =>
-    mergeIntoListQuery(queryClient, buildScheduleKey(userId), workout);
+
+  const applyWorkouts = (...workouts) => {
+    mergeIntoListQuery(queryClient, buildScheduleKey(userId), ...workouts);
+    notificationManager.syncNotifications();
+  };
+  const editWorkout = async (workoutId, changes) =>
+    applyWorkouts(await updateScheduledWorkout(api, workoutId, changes));
 
   return {
-    /** Creates a workout when `workoutId` is undefined. Resolves to the saved workout. */
-    saveWorkout: async (workoutId, values) => {
-      const workout = await (workoutId
-        ? updateScheduledWorkout(api, workoutId, values)
-        : createScheduledWorkout(api, values));
-      applyWorkout(workout);
-      notificationManager.syncNotifications();
-      return workout;
-    },
+    addWorkouts: async workouts => applyWorkouts(...(await createScheduledWorkouts(api, workouts))),
+    editWorkout,
     cancelWorkout: async workoutId => {
-      applyWorkout(await updateScheduledWorkout(api, workoutId, { status: 'cancelled' }));
+      await editWorkout(workoutId, { status: 'cancelled' });
       await notificationManager.cancelNotifications(buildReminderUrl(workoutId));
     },
   };
