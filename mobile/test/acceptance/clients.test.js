@@ -23,10 +23,13 @@ beforeEach(async () => {
 const readStoredText = async ({ adapters: { storage } }) =>
   (await Promise.all((await storage.getAllKeys()).map(key => storage.getItem(key)))).join();
 
+const getImagePath = () => `users/${club.coach.id}/images/client-photo.jpg`;
+
 const expectNoStoredMemberData = device =>
-  waitFor(async () =>
-    expect(await readStoredText(device)).not.toMatch(new RegExp(`${club.member.id}|${LOG_TITLE}`)),
-  );
+  waitFor(async () => {
+    expect(await readStoredText(device)).not.toMatch(new RegExp(`${club.member.id}|${LOG_TITLE}`));
+    expect(await device.adapters.files.cache.findUri(getImagePath())).toBeFalsy();
+  });
 
 const reassignMember = async () => {
   const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
@@ -45,6 +48,7 @@ const cacheClientWorkouts = async () => {
   await pressText('Workouts');
   await screen.findByText(LOG_TITLE);
   await waitFor(async () => expect(await readStoredText(device)).toContain('weightsByReps'));
+  await device.adapters.files.cache.writeFile(getImagePath(), new ArrayBuffer(1));
   return device;
 };
 

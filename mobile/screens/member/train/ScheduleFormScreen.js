@@ -1,9 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import {
   FormChoiceField,
   FormDateField,
   FormScreen,
   FormTextField,
-  Column,
   Row,
 } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
@@ -65,12 +66,8 @@ const ScheduleFormScreen = ({ route }) => {
       )}
       <FormTextField name="title" label="Name" enterKeyHint="done" selectTextOnFocus />
       <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <FormDateField name="date" label="Date" />
-        </Column>
-        <Column isFlexible>
-          <FormDateField name="time" label="Time" mode="time" />
-        </Column>
+        <FormDateField name="date" label="Date" style={styles.date} />
+        <FormDateField name="time" label="Time" mode="time" style={styles.time} />
       </Row>
       <FormChoiceField
         name="reminderMinutes"
@@ -89,5 +86,10 @@ const ScheduleFormScreen = ({ route }) => {
     </FormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  date: { flex: 3 },
+  time: { flex: 2 },
+});
 
 export default ScheduleFormScreen;

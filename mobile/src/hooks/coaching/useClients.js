@@ -8,7 +8,7 @@ import { buildMemberKey } from '../../offline/queryKeys';
 
 export const useClients = () => {
   const session = useSession();
-  useEffect(() => subscribeToAccessLoss(session.queryClient), [session]);
+  useEffect(() => subscribeToAccessLoss(session), [session]);
   return useQuery(buildClientListQuery(session));
 };
 
