@@ -8,7 +8,9 @@ from topset.auth.router import router as auth_router
 from topset.chat.events import CHAT_EVENTS
 from topset.chat.jobs import prune_unattached_images
 from topset.chat.router import router as chat_router
+from topset.clients.router import router as clients_router
 from topset.core.jobs import Job
+from topset.exercise_edits.router import router as exercise_edits_router
 from topset.exercise_history.router import router as exercise_history_router
 from topset.exercises.router import router as exercises_router
 from topset.foods.router import router as foods_router
@@ -24,9 +26,12 @@ from topset.passes.router import router as passes_router
 from topset.password_codes.router import router as password_codes_router
 from topset.personal_bests.router import router as personal_bests_router
 from topset.photos.router import router as photos_router
+from topset.plans.router import router as plans_router
 from topset.profile.router import router as profile_router
 from topset.realtime.events import SocketEvent
 from topset.realtime.jobs import disconnect_expiring_sockets
+from topset.schedule.jobs import mark_missed_workouts
+from topset.schedule.router import router as schedule_router
 from topset.workouts.router import router as workouts_router
 
 PUBLIC_ROUTERS = [
@@ -38,6 +43,8 @@ AUTHENTICATED_ROUTERS = [
     accounts_router,
     announcements_router,
     chat_router,
+    clients_router,
+    exercise_edits_router,
     exercise_history_router,
     exercises_router,
     foods_router,
@@ -50,7 +57,9 @@ AUTHENTICATED_ROUTERS = [
     passes_router,
     personal_bests_router,
     photos_router,
+    plans_router,
     profile_router,
+    schedule_router,
     workouts_router,
 ]
 SOCKET_EVENTS: list[SocketEvent[Any]] = [*CHAT_EVENTS]
@@ -59,6 +68,7 @@ INTERVAL_JOBS: list[Job] = [
     emit_due_notifications,
 ]
 NIGHTLY_JOBS: list[Job] = [
+    mark_missed_workouts,
     prune_notifications,
     prune_unattached_images,
 ]

@@ -16,7 +16,10 @@ import GoalFormScreen from '../screens/member/progress/GoalFormScreen';
 import MeasurementFormScreen from '../screens/member/progress/MeasurementFormScreen';
 import MemberProgressScreen from '../screens/member/progress/MemberProgressScreen';
 import PhotoFormScreen from '../screens/member/progress/PhotoFormScreen';
+import ScheduleFormScreen from '../screens/member/train/ScheduleFormScreen';
 import TrainScreen from '../screens/member/train/TrainScreen';
+import AssignedPlanScreen from '../screens/shared/plans/AssignedPlanScreen';
+import ScheduledWorkoutScreen from '../screens/shared/schedule/ScheduledWorkoutScreen';
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
 import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
 import { useUnreadMessageCount } from '../src/hooks/chat/useThreads';
@@ -45,6 +48,9 @@ export const MEMBER_ROUTES = {
   Pass: { component: PassScreen, isModal: true, path: 'pass' },
   EarlierChat: { component: EarlierChatScreen },
   ...ACCOUNT_ROUTES,
+  AssignedPlan: { component: AssignedPlanScreen, path: 'plans/:planId' },
+  ScheduledWorkout: { component: ScheduledWorkoutScreen, path: 'schedule/:workoutId' },
+  ScheduleForm: { component: ScheduleFormScreen },
   WorkoutLogger: { component: WorkoutLoggerScreen, isModal: true },
   DraftDetails: { component: DraftDetailsScreen },
   WorkoutSummary: { component: WorkoutSummaryScreen },

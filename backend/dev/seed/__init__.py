@@ -8,6 +8,7 @@ from dev.seed.accounts import seed_accounts
 from dev.seed.announcements import seed_announcements
 from dev.seed.avatars import seed_avatars
 from dev.seed.chat import seed_chat
+from dev.seed.coaching import seed_coaching
 from dev.seed.invitations import seed_invitations
 from dev.seed.nutrition import seed_nutrition
 from dev.seed.progress import seed_progress
@@ -26,6 +27,7 @@ async def seed_database_if_empty(settings: Settings) -> None:
         await seed_invitations(session, club, settings)
         await seed_workouts(session, club)
         await seed_nutrition(session, club)
+        await seed_coaching(session, club, settings)
         await seed_announcements(session, club)
         await seed_chat(session, settings, club)
         await seed_progress(session, settings, club)

@@ -10,6 +10,7 @@ from topset.core.errors import ApiError, NotFoundError
 from topset.exercises.models import Exercise
 from topset.exercises.schemas import ExerciseEditInput, ExerciseOutput
 from topset.exercises.service import NameTakenError
+from topset.goals.models import Goal
 from topset.plans.models import TrainingPlan
 from topset.workouts.models import SetEntry
 
@@ -22,7 +23,8 @@ class ExerciseInUseError(ApiError):
 async def is_exercise_referenced(session: AsyncSession, exercise_id: UUID) -> bool:
     is_logged = exists().where(col(SetEntry.exercise_id) == exercise_id)
     is_planned = exists().where(col(TrainingPlan.days).contains([{"items": [{"exercise_id": str(exercise_id)}]}]))
-    return bool(await session.scalar(select(or_(is_logged, is_planned))))
+    has_goal = exists().where(col(Goal.exercise_id) == exercise_id)
+    return bool(await session.scalar(select(or_(is_logged, is_planned, has_goal))))
 
 
 async def update_exercise(session: AsyncSession, exercise_id: UUID, body: ExerciseEditInput) -> ExerciseOutput:

@@ -15,6 +15,8 @@ from topset.log_writes.schemas import SavedWorkoutLogOutput
 from topset.offline_writes.service import resolve_deletion, save_record
 from topset.personal_bests.schemas import NewPersonalBestOutput
 from topset.personal_bests.service import recompute_personal_bests
+from topset.schedule.log_links import link_log
+from topset.schedule.reminders import ReminderScheduler
 from topset.users.models import User
 from topset.workouts.models import WorkoutLog
 from topset.workouts.schemas import WorkoutLogInput, WorkoutLogOutput
@@ -23,7 +25,12 @@ from topset.workouts.sets import build_set_output, delete_sets, insert_sets, val
 
 
 async def save_log(
-    session: AsyncSession, member: User, log_id: UUID, body: WorkoutLogInput, now: datetime
+    session: AsyncSession,
+    reminders: ReminderScheduler,
+    member: User,
+    log_id: UUID,
+    body: WorkoutLogInput,
+    now: datetime,
 ) -> SavedWorkoutLogOutput:
     units = await get_exercise_units(session, {entry.exercise_id for entry in body.sets})
     validate_sets(body.sets, units)
@@ -35,6 +42,7 @@ async def save_log(
 
     sets = [build_set_output(entry, units[entry.exercise_id]) for entry in body.sets]
     log = WorkoutLogOutput(**record.model_dump(), sets=sorted(sets, key=lambda entry: entry.set_index))
+    await link_log(session, reminders, record, record.scheduled_workout_id, now)
     await delete_sets(session, log_id)
     await insert_sets(session, [log])
     previous_exercise_ids = await delete_points(session, log_id)
@@ -44,11 +52,17 @@ async def save_log(
 
 
 async def delete_log(
-    session: AsyncSession, member: User, log_id: UUID, updated_at: datetime | None, now: datetime
+    session: AsyncSession,
+    reminders: ReminderScheduler,
+    member: User,
+    log_id: UUID,
+    updated_at: datetime | None,
+    now: datetime,
 ) -> None:
     record = await resolve_deletion(session, member, WorkoutLog, log_id, updated_at, now)
     if record is None:
         return
+    await link_log(session, reminders, record, None, now)
     exercise_ids = await delete_points(session, log_id)
     await session.delete(record)
     await update_derived_data(session, member.id, exercise_ids)

@@ -6,6 +6,7 @@ from pydantic import Field, ValidationInfo, field_validator
 from topset.core.fields import Integer, Number, Text, Timestamp
 from topset.core.pagination import Page
 from topset.core.schemas import Schema
+from topset.workouts.limits import MAX_METERS, MAX_REPS, MAX_SECONDS, MAX_SET_COUNT, MAX_TITLE_LENGTH, MAX_WEIGHT_KG
 
 
 class SetInput(Schema):
@@ -14,10 +15,10 @@ class SetInput(Schema):
     id: UUID
     exercise_id: UUID
     set_index: Integer = Field(ge=0, le=1000)
-    weight_kg: Number | None = Field(default=None, ge=0, le=1000)
-    reps: Integer | None = Field(default=None, ge=1, le=1000)
-    seconds: Integer | None = Field(default=None, ge=1, le=86_400)
-    meters: Number | None = Field(default=None, ge=1, le=1_000_000)
+    weight_kg: Number | None = Field(default=None, ge=0, le=MAX_WEIGHT_KG)
+    reps: Integer | None = Field(default=None, ge=1, le=MAX_REPS)
+    seconds: Integer | None = Field(default=None, ge=1, le=MAX_SECONDS)
+    meters: Number | None = Field(default=None, ge=1, le=MAX_METERS)
 
     @field_validator("weight_kg", "meters")
     @classmethod
@@ -26,13 +27,13 @@ class SetInput(Schema):
 
 
 class WorkoutLogInput(Schema):
-    title: Text | None = Field(default=None, max_length=120)
+    title: Text | None = Field(default=None, max_length=MAX_TITLE_LENGTH)
     started_at: Timestamp
     ended_at: Timestamp
     updated_at: Timestamp
     note: Text | None = Field(default=None, max_length=2000)
     scheduled_workout_id: UUID | None = None
-    sets: list[SetInput] = Field(min_length=1, max_length=200)
+    sets: list[SetInput] = Field(min_length=1, max_length=MAX_SET_COUNT)
 
     @field_validator("ended_at")
     @classmethod

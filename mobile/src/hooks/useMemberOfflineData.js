@@ -1,6 +1,7 @@
 import { useSession } from '../context/SessionContext';
 import { useThreads } from './chat/useThreads';
 import { useMessageHistory } from './chat/useTimeline';
+import { useSchedule } from './coaching/useSchedule';
 import { useAvatarUri } from './images/useImageUri';
 import { useNutritionTargets } from './nutrition/useNutritionTargets';
 import { useRecentFoodsQuery } from './nutrition/useRecentFoods';
@@ -13,6 +14,7 @@ export const useMemberOfflineData = () => {
   const { userId } = useSession();
   useAvatarUri(useCurrentUser());
   useMessageHistory(useThreads().data?.find(thread => thread.isOpen));
+  useSchedule(userId);
   useTrainingProgress(userId);
   useWorkoutLogs(userId);
   useNutritionTargets(userId);

@@ -2,12 +2,15 @@ import { AppHeader, QueryBoundary, ScreenLayout } from '../../../components';
 import { useClient } from '../../../src/hooks/coaching/useClients';
 
 /** The frame of a coach's read-only view of one member. Without access, the access error replaces `children`. */
-const ClientViewLayout = ({ memberId, title, children }) => {
+const ClientViewLayout = ({ memberId, title, footer, children }) => {
   const clientQuery = useClient(memberId);
   const firstName = clientQuery.data?.name.split(' ')[0];
 
   return (
-    <ScreenLayout header={<AppHeader title={firstName ? `${title} · ${firstName}` : title} />}>
+    <ScreenLayout
+      header={<AppHeader title={firstName ? `${title} · ${firstName}` : title} />}
+      footer={footer}
+    >
       <QueryBoundary query={clientQuery} subject="this client">
         {() => children}
       </QueryBoundary>

@@ -14,4 +14,22 @@ export const CLIENT_LINKS = [
     title: 'Schedule',
     subtitle: 'Planned, done and missed',
   },
+  {
+    routeName: 'ClientNutrition',
+    icon: 'restaurant',
+    title: 'Nutrition',
+    subtitle: 'Targets and food totals',
+  },
+  {
+    routeName: 'ClientProgress',
+    icon: 'stats-chart',
+    title: 'Progress',
+    subtitle: 'Goals, measurements and photos',
+  },
+  {
+    routeName: 'ClientChat',
+    icon: 'chatbubble-ellipses',
+    title: 'Chat',
+    subtitle: 'Your conversation',
+  },
 ];

@@ -1,7 +1,8 @@
-import { ActionButton, AppHeader, ScreenLayout } from '../../../components';
+import { ActionButton } from '../../../components';
 import { useDiaryDate } from '../../../src/hooks/nutrition/useDiaryDate';
 import { useNutritionTargets } from '../../../src/hooks/nutrition/useNutritionTargets';
 import FoodDiary from '../../shared/nutrition/FoodDiary';
+import ClientViewLayout from '../clients/ClientViewLayout';
 import NextTargetNotice from './NextTargetNotice';
 
 const ClientNutritionScreen = ({ navigation, route }) => {
@@ -10,8 +11,9 @@ const ClientNutritionScreen = ({ navigation, route }) => {
   const targets = useNutritionTargets(memberId).data;
 
   return (
-    <ScreenLayout
-      header={<AppHeader title="Nutrition" />}
+    <ClientViewLayout
+      memberId={memberId}
+      title="Nutrition"
       footer={
         targets && (
           <ActionButton
@@ -24,7 +26,7 @@ const ClientNutritionScreen = ({ navigation, route }) => {
       <FoodDiary memberId={memberId} date={date} onDateChange={setDate}>
         <NextTargetNotice memberId={memberId} date={date} />
       </FoodDiary>
-    </ScreenLayout>
+    </ClientViewLayout>
   );
 };
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppHeader, ScreenLayout, SegmentedControl } from '../../../components';
+import { SegmentedControl } from '../../../components';
 import { DEFAULT_BODY_METRIC } from '../../../src/domain/progress/measurements';
 import { spacing } from '../../../src/theme';
 import GoalList from '../../shared/progress/GoalList';
 import MeasurementSection from '../../shared/progress/MeasurementSection';
 import PhotoSection from '../../shared/progress/PhotoSection';
 import { getProgressSection, PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+import ClientViewLayout from '../clients/ClientViewLayout';
 
 const ClientProgressScreen = ({ navigation, route }) => {
   const { memberId } = route.params;
@@ -15,7 +16,7 @@ const ClientProgressScreen = ({ navigation, route }) => {
   const [metric, setMetric] = useState(DEFAULT_BODY_METRIC);
 
   return (
-    <ScreenLayout header={<AppHeader title="Progress" />}>
+    <ClientViewLayout memberId={memberId} title="Progress">
       <View style={styles.sections}>
         <SegmentedControl
           options={PROGRESS_SECTIONS}
@@ -28,7 +29,7 @@ const ClientProgressScreen = ({ navigation, route }) => {
         <MeasurementSection memberId={memberId} metric={metric} onMetricChange={setMetric} />
       )}
       {section === 'photos' && <PhotoSection memberId={memberId} />}
-    </ScreenLayout>
+    </ClientViewLayout>
   );
 };
 

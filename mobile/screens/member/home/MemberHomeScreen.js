@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { ActionButton, ScreenLayout, ScrollContent, TabHeader } from '../../../components';
 import { useCurrentUser } from '../../../src/hooks/useCurrentUser';
 import { useRefetchActiveQueries } from '../../../src/hooks/useRefetchActiveQueries';
@@ -6,9 +8,14 @@ import { formatLongDate } from '../../../src/utils/dates';
 import AccountButton from '../../shared/account/AccountButton';
 import LatestAnnouncements from '../announcements/LatestAnnouncements';
 import TodayNutrition from './TodayNutrition';
+import NextWorkoutCard from './NextWorkoutCard';
+
+// Below this width, the full label of the pass button leaves no room for the greeting.
+const MIN_FULL_LABEL_WIDTH = 360;
 
 const MemberHomeScreen = ({ navigation }) => {
   const [firstName] = useCurrentUser().name.split(' ');
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const refetchActiveQueries = useRefetchActiveQueries();
 
@@ -18,7 +25,8 @@ const MemberHomeScreen = ({ navigation }) => {
         isCompact
         variant="tonal"
         icon="qr-code-outline"
-        label="Show pass"
+        label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Pass' : 'Show pass'}
+        accessibilityLabel="Show pass"
         onPress={() => navigation.navigate('Pass')}
       />
       <AccountButton />
@@ -32,6 +40,7 @@ const MemberHomeScreen = ({ navigation }) => {
       }
     >
       <ScrollContent onRefresh={refetchActiveQueries}>
+        <NextWorkoutCard />
         <TodayNutrition />
         <LatestAnnouncements />
       </ScrollContent>

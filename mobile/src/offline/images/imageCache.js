@@ -41,6 +41,9 @@ export const createImageCache = ({ api, files, userId }) => {
       Promise.all(
         ['full', 'thumbnail'].map(size => files.cache.removePath(buildFileName({ url, size }))),
       ),
+    /** Deletes every image that is not durable. Each downloads again on its next use. */
+    evictImages: () => files.cache.removePath(directory),
+
     /** Also discards the downloads that finish later. */
     clearImages: () => {
       isCleared = true;

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { createStore } from 'zustand/vanilla';
 
 import { createDraftSet, isLiveDraft } from '../../domain/workouts/draft';
+import { moveItem } from '../../utils/arrays';
 
 const STORAGE_NAME = 'workoutDraft';
 const MIN_REST_SECONDS = 15;
@@ -43,13 +44,7 @@ const createDraftActions = setState => {
     removeEntry: exerciseId =>
       updateEntries(entries => entries.filter(entry => entry.exercise.id !== exerciseId)),
     moveEntry: (fromIndex, toIndex) =>
-      updateEntries(entries =>
-        insertItem(
-          entries.filter((_, index) => index !== fromIndex),
-          toIndex,
-          entries[fromIndex],
-        ),
-      ),
+      updateEntries(entries => moveItem(entries, fromIndex, toIndex)),
 
     addSet: exerciseId =>
       updateSets(exerciseId, sets => [...sets, createDraftSet(sets.at(-1)?.inputs ?? {})]),

@@ -1,6 +1,7 @@
 import { deleteLog, putLog } from '../../api/workouts';
 import { getExerciseIds, restrictLogToExercise } from '../../domain/workouts/logs';
 import { mergeSeriesPoints } from '../../domain/workouts/series';
+import { applyLogToSchedule } from '../coaching/scheduleQueries';
 import { EMPTY_PAGES, mergeIntoPages } from '../pagedQueries';
 import { buildMemberKey } from '../queryKeys';
 import { sendRecordWrite } from '../queuedRecords';
@@ -45,5 +46,6 @@ export const sendWorkoutLogWrite = async (log, session) => {
   const storedLog = await sendRecordWrite(api, log, { putRecord: putLog, deleteRecord: deleteLog });
   await queryClient.cancelQueries({ queryKey: buildWorkoutKey(userId) });
   applyLogToCache(session, storedLog);
+  applyLogToSchedule(session, storedLog);
   queryClient.invalidateQueries({ queryKey: buildMemberKey(userId) });
 };
