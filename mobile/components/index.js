@@ -61,3 +61,4 @@ export { default as QueryBoundary } from './states/QueryBoundary';
 export { default as Skeleton } from './states/Skeleton';
 export { default as SyncBadge } from './states/SyncBadge';
 export { default as ToastBanner } from './states/ToastBanner';
+export { useScrollProps } from './layout/useScrollProps';
