@@ -7,6 +7,7 @@ import { composeContactSheets } from './composeContactSheets.js';
 import { loadScenes } from './loadScenes.js';
 import { parseOptions } from './parseOptions.js';
 
+const CONCURRENCY = 3;
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../screenshots');
 
 const saveImage = (name, image) => {
@@ -58,11 +59,15 @@ const captureScreenshots = async ({ filters, variants }) => {
     throw new Error(`No scene matches the filters: ${filters.join(', ')}`);
   }
   const environment = await startEnvironment();
-  try {
-    for (const sceneGroup of sceneGroups) {
+  const captureRemainingGroups = async () => {
+    while (sceneGroups.length > 0) {
+      const sceneGroup = sceneGroups.shift();
       const captures = await captureFeature(environment, sceneGroup, variants);
       await saveCaptures(environment.browser, sceneGroup.feature, captures, variants);
     }
+  };
+  try {
+    await Promise.all(Array.from({ length: CONCURRENCY }, captureRemainingGroups));
   } finally {
     await environment.stop();
   }
