@@ -9,6 +9,7 @@ import {
 import { useSignOutAction } from '../../../src/hooks/account/useSignOutAction';
 import { useCurrentUserQuery } from '../../../src/hooks/useCurrentUser';
 import { formatFullDate } from '../../../src/utils/dates';
+import ConnectionsRow from '../../member/connections/ConnectionsRow';
 import DetailRow from './DetailRow';
 import IdentityCard from './IdentityCard';
 import MembershipSection from './MembershipSection';
@@ -43,6 +44,7 @@ const AccountScreen = ({ navigation }) => {
           />
         </RowGroup>
         {user.membership && <MembershipSection user={user} />}
+        {user.role === 'member' && <ConnectionsRow />}
         <ActionButton
           variant="danger"
           icon="log-out-outline"
