@@ -8,7 +8,9 @@ module.exports = {
   env: { es2022: true },
   settings: {
     // Unlike the default resolver, this one reads the `exports` field of package.json.
-    'import/resolver': { typescript: {} },
+    'import/resolver': {
+      typescript: { extensions: ['.js', '.ios.js', '.json', '.ts', '.tsx', '.d.ts'] },
+    },
     'import/ignore': ['node_modules', '\\.(css|json)$'],
   },
   rules: {

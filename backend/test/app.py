@@ -1,7 +1,9 @@
 from test.fakes.clock import AdjustableClock
 from test.fakes.mailer import FakeMailer
+from test.fakes.wearables import FakeProviderClient
 from topset.core.settings import Settings
 from topset.main import create_app, create_gateways
+from topset.wearables.gateway import Provider
 
 
 def create_test_app(database_url, media_directory):
@@ -15,4 +17,5 @@ def create_test_app(database_url, media_directory):
         public_url="https://club.example.com",
         bcrypt_rounds=4,
     )
-    return create_app(settings, create_gateways(AdjustableClock(), FakeMailer()))
+    provider_clients = {Provider.FITBIT: FakeProviderClient(), Provider.WITHINGS: FakeProviderClient()}
+    return create_app(settings, create_gateways(AdjustableClock(), FakeMailer(), provider_clients))

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import aclosing, asynccontextmanager
 
 from fastapi import Depends, FastAPI
@@ -19,6 +19,8 @@ from topset.mail.smtp import SmtpMailer, SmtpSettings
 from topset.notifications.gateway import DatabasePushGateway
 from topset.realtime.endpoint import mount_socket_server
 from topset.registry import AUTHENTICATED_ROUTERS, INTERVAL_JOBS, NIGHTLY_JOBS, PUBLIC_ROUTERS, SOCKET_EVENTS
+from topset.wearables.gateway import Provider, ProviderClient, WearableGateway
+from topset.wearables.settings import WearableSettings, create_provider_clients
 
 
 @asynccontextmanager
@@ -51,14 +53,24 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     return app
 
 
-def create_gateways(clock: Clock, mailer: Mailer, redis_url: str | None = None) -> Gateways:
+def create_gateways(
+    clock: Clock, mailer: Mailer, provider_clients: Mapping[Provider, ProviderClient], redis_url: str | None = None
+) -> Gateways:
     """Combine the gateways that differ between entry points with the ones that never do."""
     sockets = SocketGateway(redis_url)
-    return Gateways(clock=clock, mailer=mailer, push=DatabasePushGateway(sockets, clock), sockets=sockets)
+    return Gateways(
+        clock=clock,
+        mailer=mailer,
+        push=DatabasePushGateway(sockets, clock),
+        sockets=sockets,
+        wearables=WearableGateway(provider_clients),
+    )
 
 
 def create_production_app() -> FastAPI:
     """The production entry point: `uvicorn --factory topset.main:create_production_app`."""
     settings = Settings()
     mailer = SmtpMailer(SmtpSettings(), settings.club_name)
-    return create_app(settings, create_gateways(SystemClock(), mailer, settings.redis_url))
+    clock = SystemClock()
+    provider_clients = create_provider_clients(WearableSettings(), settings.club_time_zone, clock)
+    return create_app(settings, create_gateways(clock, mailer, provider_clients, settings.redis_url))

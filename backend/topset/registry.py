@@ -10,6 +10,9 @@ from topset.chat.jobs import prune_unattached_images
 from topset.chat.router import router as chat_router
 from topset.clients.router import router as clients_router
 from topset.core.jobs import Job
+from topset.devices.callback_router import router as device_callback_router
+from topset.devices.jobs import prune_device_authorizations
+from topset.devices.router import router as devices_router
 from topset.exercise_edits.router import router as exercise_edits_router
 from topset.exercise_history.router import router as exercise_history_router
 from topset.exercises.router import router as exercises_router
@@ -36,6 +39,7 @@ from topset.workouts.router import router as workouts_router
 
 PUBLIC_ROUTERS = [
     auth_router,
+    device_callback_router,
     health_router,
     password_codes_router,
 ]
@@ -44,6 +48,7 @@ AUTHENTICATED_ROUTERS = [
     announcements_router,
     chat_router,
     clients_router,
+    devices_router,
     exercise_edits_router,
     exercise_history_router,
     exercises_router,
@@ -69,6 +74,7 @@ INTERVAL_JOBS: list[Job] = [
 ]
 NIGHTLY_JOBS: list[Job] = [
     mark_missed_workouts,
+    prune_device_authorizations,
     prune_notifications,
     prune_unattached_images,
 ]

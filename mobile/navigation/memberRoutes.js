@@ -2,6 +2,7 @@ import AnnouncementListScreen from '../screens/member/announcements/Announcement
 import AnnouncementScreen from '../screens/member/announcements/AnnouncementScreen';
 import EarlierChatScreen from '../screens/member/chat/EarlierChatScreen';
 import MemberChatScreen from '../screens/member/chat/MemberChatScreen';
+import ConnectionsScreen from '../screens/member/connections/ConnectionsScreen';
 import MemberHomeScreen from '../screens/member/home/MemberHomeScreen';
 import OpenWorkoutBar from '../screens/member/logger/OpenWorkoutBar';
 import DraftDetailsScreen from '../screens/member/logger/DraftDetailsScreen';
@@ -23,6 +24,7 @@ import ScheduledWorkoutScreen from '../screens/shared/schedule/ScheduledWorkoutS
 import ExerciseHistoryScreen from '../screens/shared/workouts/exerciseHistory/ExerciseHistoryScreen';
 import WorkoutLogScreen from '../screens/shared/workouts/log/WorkoutLogScreen';
 import { useUnreadMessageCount } from '../src/hooks/chat/useThreads';
+import { useForegroundSync } from '../src/hooks/devices/useDeviceLinks';
 import { useMemberOfflineData } from '../src/hooks/useMemberOfflineData';
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import AppTabs from './AppTabs';
@@ -37,6 +39,7 @@ const TABS = {
 
 const MemberTabs = () => {
   useMemberOfflineData();
+  useForegroundSync();
   const badgeCounts = { Chat: useUnreadMessageCount() };
   return <AppTabs tabs={TABS} badgeCounts={badgeCounts} accessory={<OpenWorkoutBar />} />;
 };
@@ -48,6 +51,7 @@ export const MEMBER_ROUTES = {
   Pass: { component: PassScreen, isModal: true, path: 'pass' },
   EarlierChat: { component: EarlierChatScreen },
   ...ACCOUNT_ROUTES,
+  Connections: { component: ConnectionsScreen, path: 'connections' },
   AssignedPlan: { component: AssignedPlanScreen, path: 'plans/:planId' },
   ScheduledWorkout: { component: ScheduledWorkoutScreen, path: 'schedule/:workoutId' },
   ScheduleForm: { component: ScheduleFormScreen },

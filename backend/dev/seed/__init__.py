@@ -9,6 +9,7 @@ from dev.seed.announcements import seed_announcements
 from dev.seed.avatars import seed_avatars
 from dev.seed.chat import seed_chat
 from dev.seed.coaching import seed_coaching
+from dev.seed.devices import seed_devices
 from dev.seed.invitations import seed_invitations
 from dev.seed.nutrition import seed_nutrition
 from dev.seed.progress import seed_progress
@@ -31,3 +32,4 @@ async def seed_database_if_empty(settings: Settings) -> None:
         await seed_announcements(session, club)
         await seed_chat(session, settings, club)
         await seed_progress(session, settings, club)
+        seed_devices(session, settings, club)

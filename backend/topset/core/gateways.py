@@ -4,6 +4,7 @@ from topset.core.clock import Clock
 from topset.core.push import PushGateway
 from topset.core.sockets import SocketGateway
 from topset.mail.gateway import Mailer
+from topset.wearables.gateway import WearableGateway
 
 
 @dataclass(frozen=True)
@@ -14,3 +15,4 @@ class Gateways:
     push: PushGateway
     sockets: SocketGateway
     mailer: Mailer
+    wearables: WearableGateway

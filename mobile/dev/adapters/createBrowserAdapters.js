@@ -6,6 +6,7 @@ import DateTimePicker from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { haptics } from './haptics';
+import { healthStore } from './healthStore';
 import { imagePicker } from './imagePicker';
 import { keychain } from './keychain';
 import { links } from './links';
@@ -22,6 +23,7 @@ export const createBrowserAdapters = () => ({
   dialogs,
   files,
   haptics,
+  healthStore,
   imagePicker,
   keychain,
   lifecycle,

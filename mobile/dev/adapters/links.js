@@ -9,6 +9,13 @@ export const links = {
     return () => removeEventListener(LINK_EVENT_TYPE, handleLink);
   },
   openUrl: async url => {
-    window.open(url, '_blank', 'noopener');
+    // A browser cannot open topset:// URLs, so the stand-in consent page posts its link back.
+    const openedWindow = window.open(url, '_blank');
+    addEventListener('message', ({ source, data }) => {
+      if (source === openedWindow && data.link) {
+        dispatchEvent(new CustomEvent(LINK_EVENT_TYPE, { detail: data.link }));
+        openedWindow.close();
+      }
+    });
   },
 };

@@ -7,6 +7,7 @@ import { connectivity } from './connectivity';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { haptics } from './haptics';
+import { healthStore } from './health/healthStore';
 import { imagePicker } from './imagePicker';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
@@ -25,6 +26,7 @@ export const createNativeAdapters = () => ({
   dialogs,
   files,
   haptics,
+  healthStore,
   imagePicker,
   keychain,
   lifecycle,

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { createAuthorizedClient } from '../api/httpClient';
 import { createSocketClient } from '../api/socketClient';
+import { createDeviceManager } from '../devices/deviceManager';
 import { createNotificationManager } from '../notifications/notificationManager';
 import { startChatSync } from '../offline/chat/chatSync';
 import { createImageCache } from '../offline/images/imageCache';
@@ -72,6 +73,7 @@ export const createSession = async ({ adapters, publicApi, credentials, onExpire
     draftStore,
     imageCache,
     queuedImages,
+    deviceManager: createDeviceManager({ adapters, api, queryClient, userId, userStorage }),
     /** Ends background activity and keeps all stored data. */
     stop: () => {
       writeQueue.stop();

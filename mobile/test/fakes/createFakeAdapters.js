@@ -4,6 +4,7 @@ import { createFakeConnectivity } from './createFakeConnectivity';
 import { createFakeDialogs } from './createFakeDialogs';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeHealthStore } from './createFakeHealthStore';
 import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeLifecycle } from './createFakeLifecycle';
@@ -21,6 +22,7 @@ export const createFakeAdapters = overrides => ({
   dialogs: createFakeDialogs(),
   files: createFakeFiles(),
   haptics: createFakeHaptics(),
+  healthStore: createFakeHealthStore(),
   imagePicker: createFakeImagePicker(),
   keychain: createFakeKeychain(),
   lifecycle: createFakeLifecycle(),

@@ -6,6 +6,7 @@ import ImageSourceSheet from '../../shared/images/ImageSourceSheet';
 import MeasurementSection from '../../shared/progress/MeasurementSection';
 import PhotoSection from '../../shared/progress/PhotoSection';
 import { getProgressSection, PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+import ExpiredLinkNotice from '../connections/ExpiredLinkNotice';
 import EditableGoalList from './EditableGoalList';
 
 const getMetric = ({ params }) =>
@@ -47,6 +48,7 @@ const MemberProgressScreen = ({ navigation, route }) => {
       }
     >
       {section === 'goals' && <EditableGoalList memberId={userId} onAdd={addAction.onPress} />}
+      {section === 'measurements' && <ExpiredLinkNotice />}
       {section === 'measurements' && (
         <MeasurementSection
           memberId={userId}
