@@ -36,7 +36,6 @@ export { default as StatStrip } from './layout/StatStrip';
 export { default as SurfaceCard } from './layout/SurfaceCard';
 export { default as SwipeToDelete } from './layout/SwipeToDelete';
 export { default as TabHeader } from './layout/TabHeader';
-export { useScrollProps } from './layout/useScrollProps';
 export { default as ActionButton } from './primitives/ActionButton';
 export { default as AppIcon } from './primitives/AppIcon';
 export { default as AppText } from './primitives/AppText';
