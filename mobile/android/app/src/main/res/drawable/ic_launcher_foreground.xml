@@ -1,20 +1,15 @@
+<!-- The viewport keeps the mark inside the 66 dp safe zone of every launcher mask. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="108dp"
     android:height="108dp"
-    android:viewportWidth="108"
-    android:viewportHeight="108">
-    <group android:translateX="18" android:translateY="18">
+    android:viewportWidth="126"
+    android:viewportHeight="126">
+    <group android:translateX="27" android:translateY="27">
         <path
-            android:fillColor="#FFFFFF"
-            android:pathData="M12,33h48a3,3 0,0 1,3 3v0a3,3 0,0 1,-3 3h-48a3,3 0,0 1,-3 -3v0a3,3 0,0 1,3 -3z" />
+            android:fillColor="@color/brand_mark_barbell"
+            android:pathData="@string/brand_mark_barbell_path" />
         <path
-            android:fillColor="#FFFFFF"
-            android:pathData="M22,27h1a4,4 0,0 1,4 4v10a4,4 0,0 1,-4 4h-1a4,4 0,0 1,-4 -4v-10a4,4 0,0 1,4 -4z" />
-        <path
-            android:fillColor="#FFFFFF"
-            android:pathData="M35,20h1a4,4 0,0 1,4 4v24a4,4 0,0 1,-4 4h-1a4,4 0,0 1,-4 -4v-24a4,4 0,0 1,4 -4z" />
-        <path
-            android:fillColor="#FFC94D"
-            android:pathData="M48,13h1a4,4 0,0 1,4 4v38a4,4 0,0 1,-4 4h-1a4,4 0,0 1,-4 -4v-38a4,4 0,0 1,4 -4z" />
+            android:fillColor="@color/brand_mark_top_plate"
+            android:pathData="@string/brand_mark_top_plate_path" />
     </group>
 </vector>
