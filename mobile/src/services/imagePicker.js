@@ -1,6 +1,6 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
-// iOS cannot present the picker while the sheet that launched it is fading out.
+// iOS cannot present the picker until the sheet that launched it has been dismissed.
 const SHEET_DISMISSAL_MS = 400;
 
 const LAUNCHERS = { camera: launchCamera, library: launchImageLibrary };

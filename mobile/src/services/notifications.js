@@ -2,11 +2,13 @@ import { Linking, Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
 
+import { lightPalette } from '../theme/palettes';
 import { storage } from './storage';
 
 const CHANNEL = {
@@ -29,6 +31,9 @@ const buildContent = async ({ id, title, body, url }) => ({
   android: {
     channelId: await notifee.createChannel(CHANNEL),
     smallIcon: 'ic_notification',
+    color: lightPalette.primary,
+    // Without this style, Android truncates the body to one line.
+    style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     pressAction: { id: 'default' },
   },
   ios: { sound: 'default' },
