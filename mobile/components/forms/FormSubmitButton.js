@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import Column from '../layout/Column';
 import ActionButton from '../primitives/ActionButton';
@@ -8,6 +10,15 @@ import InlineNotice from '../states/InlineNotice';
 const FormSubmitButton = ({ label, onPress }) => {
   const { errors, isSubmitting } = useFormState();
   const submitError = errors.root?.submit;
+  const errorMessage = submitError?.message;
+
+  useEffect(() => {
+    // iOS ignores the notice's aria-live.
+    if (errorMessage && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
+
   return (
     <Column gap="sm">
       {submitError && (

@@ -6,7 +6,8 @@ const ToggleSwitch = ({ label, value, isDisabled, onChange }) => {
   const { colors } = useAppTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, the native Switch does not translate aria-label.
+      accessibilityLabel={label}
       value={value}
       disabled={isDisabled}
       onValueChange={onChange}

@@ -11,7 +11,11 @@ const NextPageStatus = ({ query }) => {
 
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.status} />
+      <ActivityIndicator
+        accessibilityLabel="Loading more"
+        color={colors.primary}
+        style={styles.status}
+      />
     );
   }
   return (

@@ -36,6 +36,7 @@ const AccountFormScreen = () => {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormTextField

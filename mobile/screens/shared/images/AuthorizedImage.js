@@ -27,7 +27,7 @@ const AuthorizedImage = ({ image, label, variant = 'tile', style }) => {
         />
       )}
       {!uri && isFetching && (
-        <ActivityIndicator aria-label="Loading photo" color={colors[content]} />
+        <ActivityIndicator accessibilityLabel="Loading photo" color={colors[content]} />
       )}
       {!uri && !isFetching && (
         <PressableArea
