@@ -9,7 +9,13 @@ import {
   renderApp,
   setUpServer,
 } from '../support';
-import { connectPeer, submitImage, submitMessage } from '../support/chat';
+import {
+  connectPeer,
+  launchOnMemberChat,
+  submitImage,
+  submitMessage,
+  waitUntilRead,
+} from '../support/chat';
 
 const QUEUED_STATUS = /, Waiting to send$/;
 const DELIVERED_STATUS = /, Delivered$/;
@@ -24,21 +30,12 @@ beforeEach(async () => {
   member = await server.createUser({ name: 'Maya Okafor', coachId: coach.id });
 });
 
-const openMemberChat = async () => {
-  const peer = await connectPeer(server, coach);
-  const device = await launchSignedInApp(server, member);
-  await openTab('Chat');
-  await screen.findByLabelText('Write a message');
-  return { device, peer };
-};
+const openMemberChat = () => launchOnMemberChat(server, { coach, member });
 
 const assignCoach = async coachId => {
   const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
   await staffApi.put(`/users/${member.id}/coach`, { coachId });
 };
-
-const waitUntilRead = peer =>
-  waitFor(async () => expect((await peer.fetchHistory())[0].readAt).not.toBeNull());
 
 it('acceptance check 8: an offline message shows a clock, then reaches the coach and shows delivered', async () => {
   const { device, peer } = await openMemberChat();

@@ -55,6 +55,23 @@ describe('workouts without a connection', () => {
     expect(screen.queryByText('New personal best!')).not.toBeOnTheScreen();
   });
 
+  it('saves a workout and claims no record while the history has never loaded', async () => {
+    const { member, device } = await launchOffline();
+    const { storage } = device.adapters;
+    await terminateApp();
+    await storage.removeMany(
+      (await storage.getAllKeys()).filter(key => key.includes('"workouts"')),
+    );
+    await renderApp(device);
+    await openTrainSection('History');
+
+    await logBenchWorkout('90', '5');
+
+    expect(screen.queryByText(/First record|personal best/)).not.toBeOnTheScreen();
+    await device.goOnline();
+    await expectLogCount(member, 2);
+  });
+
   it('keeps a queued log through termination and uploads it without a second toast', async () => {
     const { member, device } = await launchWithQueuedLog();
 

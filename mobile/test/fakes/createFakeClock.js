@@ -1,10 +1,10 @@
-/** A running clock that reads `getDefaultTime` until `setTime` gives it a time other than null. */
+/** A running clock that reads `getDefaultTime` until `setTime` is called. */
 export const createFakeClock = (getDefaultTime = Date.now) => {
   let offsetMs = null;
   return {
     getTime: () => (offsetMs === null ? getDefaultTime() : Date.now() + offsetMs),
     setTime: time => {
-      offsetMs = time === null ? null : new Date(time).getTime() - Date.now();
+      offsetMs = new Date(time).getTime() - Date.now();
     },
   };
 };

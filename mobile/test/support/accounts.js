@@ -17,7 +17,7 @@ export const findMailedCode = (server, recipient) =>
   });
 
 /** Has a new staff user invite a member over HTTP. Resolves to `{id, name, email, code}`. */
-export const inviteMember = async (server, { name = 'Lena Conti' } = {}) => {
+export const inviteMember = async (server, { name = 'Lena Conti', coachId } = {}) => {
   const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
   const email = `invited-${randomUUID()}@example.com`;
   const membership = {
@@ -27,6 +27,9 @@ export const inviteMember = async (server, { name = 'Lena Conti' } = {}) => {
     status: 'active',
   };
   const { id } = await staffApi.post('/users', { role: 'member', name, email, membership });
+  if (coachId) {
+    await staffApi.put(`/users/${id}/coach`, { coachId });
+  }
   return { id, name, email, code: await findMailedCode(server, email) };
 };
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { emitMessage, emitMessageRead, MESSAGE_NEW_EVENT } from '../../src/api/chat';
 import { createSocketClient } from '../../src/api/socketClient';
+import { launchSignedInApp } from './app';
 import { registerCleanup } from './cleanups';
-import { fillField, pressButton } from './interactions';
+import { fillField, openTab, pressButton } from './interactions';
 
 /** Connects `user`, who has one thread, as the other end of a conversation with the rendered app. */
 export const connectPeer = async (server, user) => {
@@ -31,6 +32,15 @@ export const connectPeer = async (server, user) => {
   };
 };
 
+/** Opens the empty thread of `member` in the app, with `coach` as the connected peer. */
+export const launchOnMemberChat = async (server, { coach, member }) => {
+  const peer = await connectPeer(server, coach);
+  const device = await launchSignedInApp(server, member);
+  await openTab('Chat');
+  await screen.findByLabelText('Write a message');
+  return { device, peer };
+};
+
 export const submitMessage = async text => {
   await fillField('Message', text);
   await pressButton('Send');
@@ -42,3 +52,6 @@ export const submitImage = async () => {
   await screen.findByText('Photo attached');
   await pressButton('Send');
 };
+
+export const waitUntilRead = peer =>
+  waitFor(async () => expect((await peer.fetchHistory())[0].readAt).not.toBeNull());

@@ -49,6 +49,9 @@ export const createDevice = async server => {
     /** Cuts or restores traffic while the phone still reports a connection. */
     setServerReachable: proxy.setReachable,
     dropConnections: proxy.dropConnections,
+    /** Until `restoreResponses`, requests reach the server and nothing reaches the phone. */
+    discardResponses: proxy.discardResponses,
+    restoreResponses: proxy.restoreResponses,
     enterBackground: () => setForeground(false),
     enterForeground: () => setForeground(true),
     /** Sets this phone's clock alone. Until then it follows the server's clock. */

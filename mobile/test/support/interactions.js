@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Presses `element` and flushes microtasks. It does not await the handler, which may wait for a dialog. */
 export const pressElement = element =>
@@ -18,3 +18,13 @@ export const fillField = async (label, text) => {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
 };
+
+export const setSwitch = async (label, isOn) => {
+  const control = await screen.findByLabelText(label);
+  await act(async () => {
+    fireEvent(control, 'valueChange', isOn);
+  });
+};
+
+export const waitUntilTextIsAbsent = text =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 /** Starts a loopback TCP proxy to `targetUrl` that can cut HTTP and WebSocket traffic alike. */
 export const startProxy = async targetUrl => {
   const { hostname, port } = new URL(targetUrl);
   const clientSockets = new Set();
   let isReachable = true;
+  let isDiscardingResponses = false;
 
   const listener = createServer({ noDelay: true }, clientSocket => {
     if (!isReachable) {
@@ -15,7 +16,13 @@ export const startProxy = async targetUrl => {
     }
     clientSockets.add(clientSocket);
     const serverSocket = connect({ host: hostname, port, noDelay: true });
-    pipeline(clientSocket, serverSocket, clientSocket, () => clientSockets.delete(clientSocket));
+    const responseFilter = new Transform({
+      transform: (chunk, _encoding, callback) =>
+        callback(null, isDiscardingResponses ? undefined : chunk),
+    });
+    pipeline(clientSocket, serverSocket, responseFilter, clientSocket, () =>
+      clientSockets.delete(clientSocket),
+    );
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
 
@@ -29,6 +36,14 @@ export const startProxy = async targetUrl => {
       if (!isReachable) {
         dropConnections();
       }
+    },
+    discardResponses: () => {
+      isDiscardingResponses = true;
+    },
+    /** Also drops the open connections, whose streams are incomplete. */
+    restoreResponses: () => {
+      dropConnections();
+      isDiscardingResponses = false;
     },
     stop: async () => {
       dropConnections();

@@ -8,6 +8,8 @@ import axios from 'axios';
 import { createFakeClock } from '../fakes/createFakeClock';
 
 const BACKEND_DIRECTORY = path.resolve(__dirname, '../../../backend');
+// Tests start from this time, so that none depends on the real date or runs across midnight.
+const START_TIME = '2026-06-10T09:00:00Z';
 
 const startServerProcess = async () => {
   const child = spawn('poetry', ['run', 'python', '-m', 'test.app_server'], {
@@ -49,6 +51,8 @@ const createHttpClient = (baseURL, headers) => {
 /** Runs the real server over a temporary database for the tests of the calling file. */
 export const setUpServer = () => {
   const clock = createFakeClock();
+  const defaultClock = createFakeClock();
+  defaultClock.setTime(START_TIME);
   let serverProcess;
 
   const server = {
@@ -70,14 +74,17 @@ export const setUpServer = () => {
       return createHttpClient(server.url, { Authorization: `Bearer ${accessToken}` });
     },
 
+    createStaffClient: async () =>
+      server.createApiClient(await server.createUser({ role: 'staff' })),
+
     /** Runs every background job once, at the server's time. */
     runJobs: () => server.client.post('/_test/jobs'),
 
     getTime: clock.getTime,
 
-    /** Sets the time of the server and its devices until the test ends. Null is the real time. */
+    /** Sets the time of the server and its devices until the test ends. */
     setTime: async time => {
-      await server.client.put('/_test/clock', { now: time && new Date(time).toISOString() });
+      await server.client.put('/_test/clock', { now: new Date(time).toISOString() });
       clock.setTime(time);
     },
   };
@@ -88,7 +95,7 @@ export const setUpServer = () => {
     global.IS_REACT_ACT_ENVIRONMENT = false;
     serverProcess = await startServerProcess();
   });
-  afterEach(() => server.setTime(null));
+  beforeEach(() => server.setTime(defaultClock.getTime()));
   afterAll(() => serverProcess?.stop());
 
   return server;
