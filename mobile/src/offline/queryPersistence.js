@@ -6,9 +6,21 @@ const keepFirstPage = data =>
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 
+export const removePersistedQueries = userStorage => userStorage.removeValuesByPrefix(NAME_PREFIX);
+
+/** Discards a cache that cannot be read, which would otherwise fail every launch and sign-in. */
+const readPersistedQueries = async userStorage => {
+  try {
+    return await userStorage.readValuesByPrefix(NAME_PREFIX);
+  } catch {
+    await removePersistedQueries(userStorage);
+    return [];
+  }
+};
+
 /** Loads the stored queries as stale data: shown at once and refetched on first use. */
 export const restoreQueries = async (queryClient, userStorage) => {
-  for (const { queryKey, data } of await userStorage.readValuesByPrefix(NAME_PREFIX)) {
+  for (const { queryKey, data } of await readPersistedQueries(userStorage)) {
     queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
   }
 };
@@ -36,5 +48,3 @@ export const persistQueries = (queryClient, userStorage) => {
     }
   });
 };
-
-export const removePersistedQueries = userStorage => userStorage.removeValuesByPrefix(NAME_PREFIX);

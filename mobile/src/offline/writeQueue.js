@@ -69,6 +69,7 @@ export const createWriteQueue = async ({ userStorage, sendEntry }) => {
   };
 
   const findNextEntry = orderKey =>
+    isRunning &&
     store.getState().entries.find(entry => entry.orderKey === orderKey && !entry.failureCode);
 
   const drainEntries = async orderKey => {
@@ -95,7 +96,7 @@ export const createWriteQueue = async ({ userStorage, sendEntry }) => {
   const flushEntries = () => {
     cancelRetry();
     for (const { orderKey } of store.getState().entries) {
-      if (isRunning && !activeOrderKeys.has(orderKey)) {
+      if (!activeOrderKeys.has(orderKey)) {
         drainEntries(orderKey);
       }
     }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { requestSignIn } from '../api/auth';
 import { createPublicClient } from '../api/httpClient';
 import { CURRENT_USER_KEY } from '../offline/queryKeys';
+import { createSerialExecutor } from '../utils/serialExecutor';
 import { createSession } from './createSession';
 import { readCredentials, writeCredentials } from './credentials';
 
@@ -10,6 +11,7 @@ import { readCredentials, writeCredentials } from './credentials';
 export const createAuthStore = adapters =>
   createStore((setState, getState) => {
     const publicApi = createPublicClient(adapters.serverUrl);
+    const runSerially = createSerialExecutor();
 
     const closeSession = session => {
       session.stop();
@@ -46,6 +48,18 @@ export const createAuthStore = adapters =>
       return session;
     };
 
+    // Sign-ins can overlap. A replaced session would keep running, even after sign-out.
+    const startSessionIfSignedOut = async ({ user, accessToken, refreshToken }) => {
+      if (getState().session) {
+        return;
+      }
+      const credentials = { userId: user.id, accessToken, refreshToken };
+      await writeCredentials(adapters.keychain, credentials);
+      const session = await openSession(credentials);
+      session.queryClient.setQueryData(CURRENT_USER_KEY, user);
+      setState({ session, isSessionExpired: false });
+    };
+
     return {
       publicApi,
       session: null,
@@ -59,13 +73,7 @@ export const createAuthStore = adapters =>
         }
       },
       /** Starts a session from the server's response to a sign-in. */
-      startSession: async ({ user, accessToken, refreshToken }) => {
-        const credentials = { userId: user.id, accessToken, refreshToken };
-        await writeCredentials(adapters.keychain, credentials);
-        const session = await openSession(credentials);
-        session.queryClient.setQueryData(CURRENT_USER_KEY, user);
-        setState({ session, isSessionExpired: false });
-      },
+      startSession: response => runSerially(() => startSessionIfSignedOut(response)),
       signIn: async login => getState().startSession(await requestSignIn(publicApi, login)),
       signOut: () => endSession({ isSessionExpired: false }),
     };

@@ -10,11 +10,11 @@ export const createTokenManager = ({
 }) => {
   let credentials = initialCredentials;
   let pendingRefresh = null;
-  let isDiscarded = false;
+  let isStopped = false;
 
   /** Reports a 401 as the end of the session, and rethrows `error`. */
   const expireOnUnauthorized = error => {
-    if (error.status === 401 && !isDiscarded) {
+    if (error.status === 401 && !isStopped) {
       onExpired();
     }
     throw error;
@@ -24,7 +24,7 @@ export const createTokenManager = ({
     const tokens = await requestTokenRefresh(publicApi, credentials.refreshToken).catch(
       expireOnUnauthorized,
     );
-    if (!isDiscarded) {
+    if (!isStopped) {
       const rotatedCredentials = { ...credentials, ...tokens };
       await writeCredentials(keychain, rotatedCredentials);
       credentials = rotatedCredentials;
@@ -43,8 +43,11 @@ export const createTokenManager = ({
         await pendingRefresh;
       }
     },
+    /** Ignores later responses, because the keychain may then belong to another session. */
+    stop: () => {
+      isStopped = true;
+    },
     discardTokens: () => {
-      isDiscarded = true;
       // Sign-out must work offline. An unrevoked token expires on the server.
       revokeRefreshToken(publicApi, credentials.refreshToken).catch(() => {});
       return keychain.deleteSecret();

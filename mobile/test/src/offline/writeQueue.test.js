@@ -101,6 +101,20 @@ describe('the write queue', () => {
     expect(getSentPayloads(sendEntry)).toEqual(['original', 'edited']);
   });
 
+  it('sends no further entry once it is stopped', async () => {
+    const sendEntry = jest.fn().mockRejectedValue(networkError);
+    const queue = await startQueue(sendEntry);
+    await enqueueAndSettle(queue, 'a', { orderKey: 'thread' });
+    await enqueueAndSettle(queue, 'b', { orderKey: 'thread' });
+    sendEntry.mockReset();
+    queue.store.subscribe(({ entries }) => entries.length === 1 && queue.stop());
+
+    queue.flushEntries();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSentPayloads(sendEntry)).toEqual(['a']);
+  });
+
   it('rejects a write that storage refuses', async () => {
     const storage = {
       ...createFakeStorage(),
