@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import { useToastQueue } from '../context/ToastQueueContext';
@@ -6,14 +6,16 @@ import { getErrorMessage } from '../utils/errorMessages';
 
 /**
  * Wraps a button's asynchronous `action`: `run` asks for `confirmation` (dialog options) if given,
- * and reports a rejection in a toast titled `failureTitle`.
+ * and reports a rejection in a toast titled `failureTitle`. A call is ignored while another with the
+ * same first argument is pending, so that a double tap acts once.
  */
 export const useAsyncAction = ({ action, confirmation, failureTitle, errorMessages }) => {
   const { dialogs } = useAdapters();
   const { enqueueToast } = useToastQueue();
   const [isRunning, setIsRunning] = useState(false);
+  const pendingTargetsRef = useRef(new Set());
 
-  const run = async (...args) => {
+  const confirmAndRunAction = async (...args) => {
     if (confirmation && !(await dialogs.confirmAction(confirmation))) {
       return;
     }
@@ -28,6 +30,15 @@ export const useAsyncAction = ({ action, confirmation, failureTitle, errorMessag
       });
     } finally {
       setIsRunning(false);
+    }
+  };
+
+  const run = async (...args) => {
+    const [target] = args;
+    const pendingTargets = pendingTargetsRef.current;
+    if (!pendingTargets.has(target)) {
+      pendingTargets.add(target);
+      await confirmAndRunAction(...args).finally(() => pendingTargets.delete(target));
     }
   };
 
