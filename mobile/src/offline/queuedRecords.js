@@ -5,9 +5,12 @@ import moment from 'moment';
  * the record with `isDeleted: true`.
  */
 
-/** Returns the `updatedAt` of a new write: now, but never earlier than the version being edited. */
+/**
+ * Returns the `updatedAt` of a new write: now, but never earlier than the version being edited.
+ * `previousUpdatedAt` is returned verbatim, because parsing would drop the server's microseconds.
+ */
 export const createUpdatedAt = previousUpdatedAt =>
-  moment.max(moment(), moment(previousUpdatedAt ?? 0)).toISOString();
+  moment().isAfter(previousUpdatedAt ?? 0) ? moment().toISOString() : previousUpdatedAt;
 
 /** Returns the queued records, deletions included, each with a `syncStatus` of `queued` or `failed`. */
 export const getQueuedRecords = entries =>
