@@ -15,6 +15,9 @@ export const createImageCache = ({ api, files, userId }) => {
       return cachedUri;
     }
     const content = await fetchImage(api, url, size);
+    if (isDurable && !isCleared) {
+      await fileStore.removePath(directory);
+    }
     if (!isCleared) {
       await fileStore.writeFile(name, content);
     }
@@ -24,7 +27,7 @@ export const createImageCache = ({ api, files, userId }) => {
   return {
     /**
      * Resolves to the local URI of `{url, size, isDurable}`. The operating system never evicts a
-     * durable image. Concurrent callers share one download.
+     * durable image; the next durable image replaces it. Concurrent callers share one download.
      */
     loadImage: image => {
       const name = buildFileName(image);

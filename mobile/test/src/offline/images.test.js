@@ -28,6 +28,15 @@ describe('image cache', () => {
     expect(api.get).toHaveBeenCalledTimes(1);
   });
 
+  it('keeps only the latest durable image', async () => {
+    const { files, imageCache } = createStores();
+
+    await imageCache.loadImage({ ...IMAGE, url: '/avatars/old', isDurable: true });
+    await imageCache.loadImage({ ...IMAGE, url: '/avatars/new', isDurable: true });
+
+    expect(files.documents.listNames()).toEqual([expect.stringContaining('avatars-new')]);
+  });
+
   it('discards a download that finishes after it was cleared', async () => {
     const { files, imageCache } = createStores();
 
