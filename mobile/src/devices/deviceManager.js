@@ -7,7 +7,8 @@ import {
   syncDevice,
 } from '../api/devices';
 import { canSync, createDeviceError, HEALTH_STORE } from '../domain/devices';
-import { buildProgressKey } from '../hooks/progress/progressCache';
+import { refetchAfterWrite } from '../offline/cacheUpdates';
+import { buildProgressKey } from '../offline/progress/progressQueries';
 import { createSerialExecutor } from '../utils/serialExecutor';
 import { buildDeviceLinksKey, loadDeviceLinks } from './deviceQueries';
 import { clearHealthStoreAccess, connectHealthStore, syncHealthStore } from './healthStoreSync';
@@ -45,7 +46,7 @@ export const createDeviceManager = session => {
     } else {
       await syncDevice(api, provider);
     }
-    queryClient.invalidateQueries({ queryKey: buildProgressKey(userId) });
+    await refetchAfterWrite(queryClient, [buildProgressKey(userId)]);
   };
 
   const syncProvider = provider =>

@@ -1,6 +1,9 @@
 // One value per query, because Android limits a single stored value to about 2 MB.
 const NAME_PREFIX = 'cache/';
 
+/** Options for a query whose data lasts only while it is on screen. */
+export const UNCACHED_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
+
 const keepFirstPage = data =>
   data?.pageParams
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }

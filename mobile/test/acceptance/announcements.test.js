@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { syncNotificationsInBackground } from '../../src/notifications/backgroundSync';
 import {
@@ -8,8 +8,10 @@ import {
   pressButton,
   pressText,
   renderApp,
+  setSwitch,
   setUpServer,
   terminateApp,
+  waitUntilTextIsAbsent,
 } from '../support';
 
 const TITLE = 'Holiday hours';
@@ -34,9 +36,6 @@ beforeEach(async () => {
 
 const postAnnouncement = fields =>
   staffApi.post('/announcements', { title: TITLE, body: BODY, published: true, ...fields });
-
-const turnOnSwitch = label =>
-  act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', true));
 
 const expectReadOnServer = async () => {
   const memberApi = await server.createApiClient(member);
@@ -63,8 +62,8 @@ it('acceptance check 9: a pushed announcement reaches the member and becomes rea
   await pressButton('New announcement');
   await fillField('Title', TITLE);
   await fillField('Message', BODY);
-  await turnOnSwitch('Published');
-  await turnOnSwitch('Send a push notification');
+  await setSwitch('Published', true);
+  await setSwitch('Send a push notification', true);
   await pressButton('Publish and notify members');
   await screen.findByText(/push sent/);
 
@@ -143,7 +142,7 @@ it('requests the notification permission only when the member asks for it', asyn
 
   await pressButton('Turn on notifications');
 
-  await waitFor(() => expect(screen.queryByText('Get notified')).not.toBeOnTheScreen());
+  await waitUntilTextIsAbsent('Get notified');
 });
 
 it('links to Settings when notifications are denied', async () => {

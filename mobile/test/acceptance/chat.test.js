@@ -8,6 +8,7 @@ import {
   pressButton,
   renderApp,
   setUpServer,
+  waitUntilTextIsAbsent,
 } from '../support';
 import {
   connectPeer,
@@ -16,10 +17,10 @@ import {
   submitMessage,
   waitUntilRead,
 } from '../support/chat';
+import { HOUR_MS } from '../support/durations';
 
 const QUEUED_STATUS = /, Waiting to send$/;
 const DELIVERED_STATUS = /, Delivered$/;
-const HOUR_MS = 3_600_000;
 
 const server = setUpServer();
 let coach;
@@ -33,7 +34,7 @@ beforeEach(async () => {
 const openMemberChat = () => launchOnMemberChat(server, { coach, member });
 
 const assignCoach = async coachId => {
-  const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
+  const staffApi = await server.createStaffClient();
   await staffApi.put(`/users/${member.id}/coach`, { coachId });
 };
 
@@ -185,7 +186,7 @@ it('recovers the text of a message that a reassignment rejected', async () => {
   await pressButton('Edit text');
 
   expect(await screen.findByDisplayValue('See you Monday')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
+  await waitUntilTextIsAbsent('Not sent');
 });
 
 it('lets a member without a coach read, but not answer, earlier messages', async () => {
@@ -210,5 +211,5 @@ it('replaces the open thread of a coach who loses the client with the access err
   await assignCoach(null);
 
   expect(await screen.findByText('You don’t have access')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Maya Okafor')).not.toBeOnTheScreen());
+  await waitUntilTextIsAbsent('Maya Okafor');
 });

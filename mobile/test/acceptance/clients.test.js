@@ -32,7 +32,7 @@ const expectNoStoredMemberData = device =>
   });
 
 const reassignMember = async () => {
-  const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
+  const staffApi = await server.createStaffClient();
   const newCoach = await server.createUser({ role: 'coach' });
   await staffApi.put(`/users/${club.member.id}/coach`, { coachId: newCoach.id });
 };

@@ -1,6 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedInApp, pressButton, setUpServer } from '../support';
+import {
+  launchSignedInApp,
+  pressButton,
+  setSwitch,
+  setUpServer,
+  waitUntilTextIsAbsent,
+} from '../support';
+import { HOUR_MS } from '../support/durations';
 import { createMemberWithProgress } from '../support/progress';
 
 const server = setUpServer();
@@ -9,17 +16,10 @@ const buildRecord = (externalId, value, metric = 'weightKg') => ({
   externalId,
   metric,
   value,
-  takenAt: new Date(server.getTime() - 3_600_000).toISOString(),
+  takenAt: new Date(server.getTime() - HOUR_MS).toISOString(),
 });
 
 const setFitbitState = state => server.client.put('/_test/wearables/fitbit', state);
-
-const setToggle = async (name, isOn) => {
-  const toggle = await screen.findByLabelText(name);
-  await act(async () => {
-    fireEvent(toggle, 'valueChange', isOn);
-  });
-};
 
 const launchOnConnections = async records => {
   const { member, api } = await createMemberWithProgress(server, records);
@@ -41,14 +41,14 @@ const answerConsentPage = async (device, code = 'code') => {
 const launchWithFitbit = async (records = []) => {
   await setFitbitState({ records });
   const context = await launchOnConnections();
-  await setToggle('Fitbit', true);
+  await setSwitch('Fitbit', true);
   await answerConsentPage(context.device);
   await screen.findByText('Connected');
   return context;
 };
 
 const connectHealthStore = async () => {
-  await setToggle('Apple Health', true);
+  await setSwitch('Apple Health', true);
   await screen.findByText('Connected');
 };
 
@@ -105,7 +105,7 @@ describe('Fitbit', () => {
 
   it('leaves the toggle off after a denied consent', async () => {
     const { device } = await launchOnConnections();
-    await setToggle('Fitbit', true);
+    await setSwitch('Fitbit', true);
 
     await answerConsentPage(device, '');
 
@@ -116,10 +116,10 @@ describe('Fitbit', () => {
   it('keeps imported measurements after a disconnect', async () => {
     const { api, device } = await launchWithFitbit([buildRecord('a', 81.2)]);
 
-    await setToggle('Fitbit', false);
+    await setSwitch('Fitbit', false);
     await device.answerDialog('Disconnect');
 
-    await waitFor(() => expect(screen.queryByText('Sync now')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Sync now');
     expect((await api.get('/measurements')).items).toHaveLength(1);
   });
 });
@@ -144,7 +144,7 @@ describe('health store', () => {
     const { healthStore } = await launchOnConnections();
     healthStore[methodName].mockResolvedValue(false);
 
-    await setToggle('Apple Health', true);
+    await setSwitch('Apple Health', true);
 
     await screen.findByText(expectedMessage);
     expect(screen.getByLabelText('Apple Health')).toHaveProp('value', false);

@@ -50,13 +50,16 @@ describe('goals', () => {
     expect(await screen.findByText('45%')).toBeOnTheScreen();
   });
 
-  it('prefills the start with the latest measurement or the personal best', async () => {
-    await launchOnProgress(server, 'goals', {
-      measurements: [{ value: 88.2 }],
-      logs: [{ sets: [[105, 5]] }],
-    });
+  it('prefills the start with the latest measurement', async () => {
+    await launchOnProgress(server, 'goals', { measurements: [{ value: 88.2 }] });
+
     await pressButton('Set a goal');
     expect(await screen.findByDisplayValue('88.2')).toBeOnTheScreen();
+  });
+
+  it('starts an exercise goal from the personal best', async () => {
+    await launchOnProgress(server, 'goals', { logs: [{ sets: [[105, 5]] }] });
+    await pressButton('Set a goal');
 
     await pressButton('Personal best');
     await pressButton(/^Exercise:/);

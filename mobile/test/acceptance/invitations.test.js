@@ -16,8 +16,7 @@ import {
   NEW_PASSWORD,
   submitNewPassword,
 } from '../support/accounts';
-
-const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../support/durations';
 
 const server = setUpServer();
 
@@ -103,7 +102,7 @@ describe('a rejected code', () => {
 
   it('is explained when expired', async () => {
     const { code } = await inviteMember(server);
-    await server.setTime(server.getTime() + EIGHT_DAYS_MS);
+    await server.setTime(server.getTime() + 8 * DAY_MS);
 
     await submitCodeFromLink(code);
 

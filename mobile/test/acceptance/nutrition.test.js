@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchSignedInApp, openTab, pressButton, pressText, setUpServer } from '../support';
+import { createCoachedMember } from '../support/coaching';
 import {
   addFood,
-  createCoachedMember,
   expectStoredFoods,
   fillNutritionFields,
   findKcalBar,
   launchWithFoods,
+  MORNING,
   OATS,
   saveFood,
   submitFoodForm,
@@ -18,6 +19,8 @@ import {
 
 const server = setUpServer();
 
+beforeEach(() => server.setTime(MORNING));
+
 const openClientNutrition = async (coach, member) => {
   const device = await launchSignedInApp(server, coach);
   await device.openLink(`topset://clients/${member.id}/nutrition`);
@@ -25,7 +28,7 @@ const openClientNutrition = async (coach, member) => {
 
 describe('nutrition', () => {
   it('acceptance check 5: a food with blank kcal shows 410 against the coach’s 2,000', async () => {
-    const { coach, member, api } = await createCoachedMember(server);
+    const { coach, member, memberApi: api } = await createCoachedMember(server);
     await openClientNutrition(coach, member);
     await pressButton('Set targets');
     await fillNutritionFields({ ...TARGET, kcal: '2,000' });
@@ -116,7 +119,7 @@ describe('nutrition', () => {
   });
 
   it('shows a client’s food to the coach without a way to change it', async () => {
-    const { coach, member, api } = await createCoachedMember(server);
+    const { coach, member, memberApi: api } = await createCoachedMember(server);
     await saveFood(api, OATS);
 
     await openClientNutrition(coach, member);

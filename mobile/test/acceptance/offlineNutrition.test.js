@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressText, renderApp, setUpServer } from '../support';
+import {
+  openTab,
+  pressButton,
+  pressText,
+  renderApp,
+  setUpServer,
+  waitUntilTextIsAbsent,
+} from '../support';
 import {
   addFood,
   expectStoredFoods,
@@ -51,7 +58,7 @@ describe('food without a connection', () => {
     await device.goOnline();
 
     await expectStoredFoods(api, [{ name: 'Oats', kcal: 500 }]);
-    await waitFor(() => expect(screen.queryByText('Not synced')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Not synced');
     expect(await findKcalBar(500)).toBeOnTheScreen();
   });
 
@@ -130,6 +137,6 @@ describe('a rejected food entry', () => {
     await pressButton('Discard');
     await device.answerDialog('Discard');
 
-    await waitFor(() => expect(screen.queryByText('Oats wasn’t saved')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Oats wasn’t saved');
   });
 });

@@ -1,11 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressText, renderApp, setUpServer, signIn, terminateApp } from '../support';
+import {
+  pressButton,
+  pressText,
+  renderApp,
+  setUpServer,
+  signIn,
+  terminateApp,
+  waitUntilTextIsAbsent,
+} from '../support';
+import { HOUR_MS, YEAR_MS } from '../support/durations';
 import { launchWithLogs, logBenchWorkout, openTrainSection } from '../support/workouts';
 
 const server = setUpServer();
-
-const TWO_YEARS_MS = 2 * 365 * 86_400_000;
 
 const launchOffline = async () => {
   const context = await launchWithLogs(server, [{ sets: [[100, 5]] }]);
@@ -81,7 +88,7 @@ describe('workouts without a connection', () => {
     expect(await screen.findByText('Not synced')).toBeOnTheScreen();
     await device.goOnline();
 
-    await waitFor(() => expect(screen.queryByText('Not synced')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Not synced');
     await expectLogCount(member, 2);
     expect(screen.queryByText('New personal best!')).not.toBeOnTheScreen();
   });
@@ -89,7 +96,7 @@ describe('workouts without a connection', () => {
   it('refreshes an expired access token and uploads the log', async () => {
     const { member, device } = await launchWithQueuedLog();
 
-    await reconnectAfter(device, 3_600_000);
+    await reconnectAfter(device, HOUR_MS);
 
     await expectLogCount(member, 2);
   });
@@ -97,7 +104,7 @@ describe('workouts without a connection', () => {
   it('uploads the log once when the same user signs in after a rejected refresh', async () => {
     const { member, device } = await launchWithQueuedLog();
 
-    await reconnectAfter(device, TWO_YEARS_MS);
+    await reconnectAfter(device, 2 * YEAR_MS);
     expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
     await signIn(member);
 
@@ -108,7 +115,7 @@ describe('workouts without a connection', () => {
     const otherMember = await server.createUser();
     const { member, device } = await launchWithQueuedLog();
 
-    await reconnectAfter(device, TWO_YEARS_MS);
+    await reconnectAfter(device, 2 * YEAR_MS);
     await signIn(otherMember);
     await openTrainSection('History');
 

@@ -39,13 +39,13 @@ describe('pass', () => {
 
   it('acceptance check 2: greys the QR code out after staff set the status to expired', async () => {
     const member = await server.createUser();
-    const device = await openPass(member);
+    await openPass(member);
     await pressButton('Close');
     await waitFor(() =>
       expect(screen.queryByText('Membership pass', { includeHiddenElements: true })).toBeNull(),
     );
 
-    const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
+    const staffApi = await server.createStaffClient();
     await staffApi.put(`/users/${member.id}/membership`, {
       planName: 'Monthly',
       startDate: '2026-01-01',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, launchSignedInApp, pressButton, pressText, setUpServer } from '../support';
+import { HOUR_MS } from '../support/durations';
 import { createAvatar, findImageUri } from '../support/images';
 import { launchWithLogs, openTrainSection } from '../support/workouts';
 
@@ -54,7 +55,7 @@ describe('avatar', () => {
   it('uploads after the access token has expired', async () => {
     await openProfile();
     await screen.findByLabelText('Add photo');
-    await server.setTime(server.getTime() + 3_600_000);
+    await server.setTime(server.getTime() + HOUR_MS);
 
     await addPhoto('Take a photo');
 

@@ -9,6 +9,7 @@ import {
   renderApp,
   setUpServer,
   terminateApp,
+  waitUntilTextIsAbsent,
 } from '../support';
 import { assignNewPlan, createCoachedMember, scheduleWorkout } from '../support/coaching';
 import { createLog, openTrainSection } from '../support/workouts';
@@ -66,7 +67,7 @@ describe('reminders', () => {
     await device.openLink(`topset://schedule/${duplicate.id}`);
     await pressButton('Cancel workout');
     await device.answerDialog('Cancel workout');
-    await waitFor(() => expect(screen.queryByText('Scheduled workout')).not.toBeOnTheScreen());
+    await waitUntilTextIsAbsent('Scheduled workout');
     await server.runJobs();
     expect(device.adapters.notifications.displayed).toEqual([]);
 

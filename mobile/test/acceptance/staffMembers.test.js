@@ -1,6 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillField, launchSignedInApp, pressButton, pressText, setUpServer } from '../support';
+import {
+  fillField,
+  launchSignedInApp,
+  pressButton,
+  pressText,
+  setUpServer,
+  waitUntilTextIsAbsent,
+} from '../support';
 
 const SEARCH_LABEL = 'Name, email, or scan a pass';
 
@@ -16,9 +23,6 @@ const createMemberWithPass = async fields => {
 
 const scanPass = passCode => fillField(SEARCH_LABEL, passCode);
 
-const waitForRemoval = text =>
-  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-
 describe('the member list', () => {
   it('searches without regard to case and accents', async () => {
     await server.createUser({ name: 'Tomás Barros' });
@@ -28,7 +32,7 @@ describe('the member list', () => {
 
     await fillField(SEARCH_LABEL, 'TOMAS');
 
-    await waitForRemoval('Elif Kaya');
+    await waitUntilTextIsAbsent('Elif Kaya');
     expect(await screen.findByText('Tomás Barros')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressText, setUpServer } from '../support';
+import { DAY_MS } from '../support/durations';
 import {
   addExercise,
   completeBenchSet,
@@ -9,8 +10,6 @@ import {
 } from '../support/workouts';
 
 const server = setUpServer();
-
-const DAY_MS = 86_400_000;
 
 const launchWithTwoLogs = async () => {
   const context = await launchWithLogs(server, [

@@ -18,7 +18,7 @@ export const findMailedCode = (server, recipient) =>
 
 /** Has a new staff user invite a member over HTTP. Resolves to `{id, name, email, code}`. */
 export const inviteMember = async (server, { name = 'Lena Conti', coachId } = {}) => {
-  const staffApi = await server.createApiClient(await server.createUser({ role: 'staff' }));
+  const staffApi = await server.createStaffClient();
   const email = `invited-${randomUUID()}@example.com`;
   const membership = {
     planName: 'Monthly',

@@ -1,6 +1,5 @@
+import { MINUTE_MS } from './durations';
 import { findExerciseId } from './workouts';
-
-const MINUTE_MS = 60_000;
 
 /** Creates a coach with one client, Maya Okafor, and an API client for each. */
 export const createCoachedMember = async server => {

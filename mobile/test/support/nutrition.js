@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchSignedInApp } from './app';
+import { createCoachedMember } from './coaching';
 import { fillField, openTab, pressButton } from './interactions';
 
 export const TODAY = '2027-03-10';
+export const MORNING = `${TODAY}T08:00:00Z`;
 export const TOMORROW = '2027-03-11';
 export const OATS = { name: 'Oats', grams: 320, proteinG: 30, carbsG: 50, fatG: 10 };
 export const YOGHURT = { name: 'Yoghurt', grams: 170, proteinG: 10, carbsG: 20, fatG: 5 };
@@ -20,14 +22,6 @@ const FIELD_LABELS = {
   kcal: 'Calories',
 };
 
-/** Sets the time to the morning of TODAY. */
-export const createCoachedMember = async server => {
-  await server.setTime(`${TODAY}T08:00:00Z`);
-  const coach = await server.createUser({ role: 'coach' });
-  const member = await server.createUser({ coachId: coach.id });
-  return { coach, member, api: await server.createApiClient(member) };
-};
-
 export const saveFood = (api, food) =>
   api.put(`/foods/${randomUUID()}`, {
     date: TODAY,
@@ -38,8 +32,8 @@ export const saveFood = (api, food) =>
 
 /** Opens the Nutrition tab of a member who has TARGET and has eaten `foods`. */
 export const launchWithFoods = async (server, foods) => {
-  const { coach, member, api } = await createCoachedMember(server);
-  const coachApi = await server.createApiClient(coach);
+  await server.setTime(MORNING);
+  const { member, coachApi, memberApi: api } = await createCoachedMember(server);
   await coachApi.post('/nutrition-targets', { ...TARGET, memberId: member.id, validFrom: TODAY });
   await Promise.all(foods.map(food => saveFood(api, food)));
   const device = await launchSignedInApp(server, member);

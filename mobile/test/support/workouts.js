@@ -2,10 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { launchSignedInApp } from './app';
+import { DAY_MS, HOUR_MS } from './durations';
 import { fillField, openTab, pressButton } from './interactions';
-
-const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
 
 export const findExerciseId = async (api, name) =>
   (await api.get('/exercises')).items.find(exercise => exercise.name === name).id;

@@ -1,6 +1,6 @@
 import fieldLimits from '../../api/fieldLimits.json';
 import { createNumberParser, createTextParser } from '../fieldParsers';
-import { parseSetInputs, SET_INPUTS } from '../workouts/setInputs';
+import { MAX_SET_COUNT, parseSetInputs, SET_INPUTS } from '../workouts/setInputs';
 import { countPlannedSets } from './plans';
 
 /**
@@ -10,7 +10,6 @@ import { countPlannedSets } from './plans';
 
 export const MAX_DAY_COUNT = fieldLimits.PlanInput.days.maxItems;
 export const MAX_ITEM_COUNT = fieldLimits.PlanDayInput.items.maxItems;
-const MAX_SET_COUNT = fieldLimits.WorkoutLogInput.sets.maxItems;
 
 const SETS_COLUMN = { name: 'sets', heading: 'Sets', label: 'sets', isInteger: true };
 

@@ -2,6 +2,8 @@ import fieldLimits from '../../api/fieldLimits.json';
 import { formatClockDuration } from '../../utils/dates';
 import { createNumberParser, parseFields } from '../fieldParsers';
 
+export const MAX_SET_COUNT = fieldLimits.WorkoutLogInput.sets.maxItems;
+
 const SECONDS_PER_MINUTE = 60;
 const limits = fieldLimits.SetInput;
 

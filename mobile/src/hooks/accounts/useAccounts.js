@@ -2,9 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchAccount, fetchAccountPage, fetchActiveCoaches } from '../../api/accounts';
 import { useSession } from '../../context/SessionContext';
+import { UNCACHED_OPTIONS } from '../../offline/queryPersistence';
 import { usePagedQuery } from '../usePagedQuery';
-
-const UNCACHED_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
 
 export const ACCOUNTS_KEY = ['accounts'];
 

@@ -6,6 +6,7 @@ import { NOTIFICATION_DUE_EVENT } from '../../api/notifications';
 import { useSession } from '../../context/SessionContext';
 import { ANNOUNCEMENT_LIST_KEY } from '../../offline/announcements/announcementQueries';
 import { ANNOUNCEMENT_READ_WRITE } from '../../offline/announcements/announcementReadWrite';
+import { UNCACHED_OPTIONS } from '../../offline/queryPersistence';
 import { combineQueries } from '../combineQueries';
 import { usePagedQuery } from '../usePagedQuery';
 import { useQueuedWrites } from '../useQueuedWrites';
@@ -46,8 +47,7 @@ export const useAnnouncement = announcementId => {
   const query = useQuery({
     queryKey: ['announcement', announcementId],
     queryFn: () => fetchAnnouncement(api, announcementId),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_OPTIONS,
   });
   const isWithdrawn = query.error?.status === 404;
   return combineQueries([query], isWithdrawn ? null : (query.data ?? listedAnnouncement));

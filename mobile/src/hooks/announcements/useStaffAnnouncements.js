@@ -6,6 +6,7 @@ import {
 } from '../../api/announcements';
 import { useSession } from '../../context/SessionContext';
 import { updatePagedItem } from '../../offline/announcements/announcementQueries';
+import { refetchAfterWrite } from '../../offline/cacheUpdates';
 import { mergeIntoPages } from '../../offline/pagedQueries';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -22,10 +23,10 @@ export const useStaffAnnouncements = () => {
 export const useAnnouncementWrites = () => {
   const { api, queryClient } = useSession();
 
-  const mergeIntoList = record => {
-    queryClient.setQueryData(STAFF_LIST_KEY, data => data && mergeIntoPages(data, record));
-    queryClient.invalidateQueries({ queryKey: STAFF_LIST_KEY });
-  };
+  const mergeIntoList = record =>
+    refetchAfterWrite(queryClient, [STAFF_LIST_KEY], () =>
+      queryClient.setQueryData(STAFF_LIST_KEY, data => data && mergeIntoPages(data, record)),
+    );
 
   return {
     addAnnouncement: async values => mergeIntoList(await createAnnouncement(api, values)),
@@ -33,7 +34,7 @@ export const useAnnouncementWrites = () => {
       updatePagedItem(queryClient, STAFF_LIST_KEY, await updateAnnouncement(api, id, values)),
     removeAnnouncement: async id => {
       await deleteAnnouncement(api, id);
-      mergeIntoList({ id, isDeleted: true });
+      await mergeIntoList({ id, isDeleted: true });
     },
   };
 };

@@ -7,6 +7,8 @@ import { buildThreadList } from '../../domain/chat/threads';
 import { evictUnlistedHistories, THREAD_LIST_KEY } from '../../offline/chat/chatQueries';
 import { MESSAGE_READ_WRITE } from '../../offline/chat/chatWrites';
 import { buildMemberKey } from '../../offline/queryKeys';
+import { UNCACHED_OPTIONS } from '../../offline/queryPersistence';
+import { sumBy } from '../../utils/numbers';
 import { combineQueries } from '../combineQueries';
 import { useQueuedWrites } from '../useQueuedWrites';
 import { useQueuedMessages } from './useQueuedMessages';
@@ -32,7 +34,7 @@ export const useThreads = () => {
 };
 
 export const useUnreadMessageCount = () =>
-  (useThreads().data ?? []).reduce((total, thread) => total + thread.unreadCount, 0);
+  sumBy(useThreads().data ?? [], thread => thread.unreadCount);
 
 /** A coach's thread with one client. Its own request tells a new client from an unassigned member. */
 export const useClientThread = memberId => {
@@ -41,8 +43,7 @@ export const useClientThread = memberId => {
   const query = useQuery({
     queryKey: buildMemberKey(memberId, 'threads'),
     queryFn: () => fetchThreads(api, memberId),
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_OPTIONS,
   });
   return combineQueries([query], listedThread ?? query.data?.[0]);
 };

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { createExercise, updateExercise } from '../../api/exercises';
 import { createPlan, deletePlan, fetchPlans, updatePlan } from '../../api/plans';
 import { useSession } from '../../context/SessionContext';
+import { mergeIntoListQuery } from '../../offline/cacheUpdates';
 import { invalidateAssignments, PLANS_KEY } from '../../offline/coaching/planQueries';
-import { mergeIntoListQuery } from '../../offline/listQueries';
 import { EXERCISES_KEY } from '../../offline/workouts/workoutQueries';
 import { sortByName } from '../../utils/arrays';
 
@@ -17,8 +17,8 @@ export const useLibraryPlans = () => {
 export const useLibraryWrites = () => {
   const { api, queryClient } = useSession();
 
-  const applyPlan = plan => {
-    mergeIntoListQuery(queryClient, PLANS_KEY, plan);
+  const applyPlan = async plan => {
+    await mergeIntoListQuery(queryClient, PLANS_KEY, plan);
     invalidateAssignments(queryClient);
   };
 
@@ -27,13 +27,13 @@ export const useLibraryWrites = () => {
       applyPlan(await (planId ? updatePlan(api, planId, values) : createPlan(api, values))),
     removePlan: async planId => {
       await deletePlan(api, planId);
-      applyPlan({ id: planId, isDeleted: true });
+      await applyPlan({ id: planId, isDeleted: true });
     },
     saveExercise: async (exerciseId, values) => {
       const exercise = await (exerciseId
         ? updateExercise(api, exerciseId, values)
         : createExercise(api, values));
-      mergeIntoListQuery(queryClient, EXERCISES_KEY, exercise);
+      await mergeIntoListQuery(queryClient, EXERCISES_KEY, exercise);
       // Plans embed their exercises.
       queryClient.invalidateQueries({ queryKey: PLANS_KEY });
       invalidateAssignments(queryClient);

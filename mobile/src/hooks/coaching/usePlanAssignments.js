@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { createPlanAssignment, deletePlanAssignment, fetchPlanAssignments } from '../../api/plans';
 import { useSession } from '../../context/SessionContext';
+import { mergeIntoListQuery } from '../../offline/cacheUpdates';
 import { CLIENTS_KEY } from '../../offline/coaching/clientQueries';
 import { buildAssignmentsKey, PLANS_KEY } from '../../offline/coaching/planQueries';
-import { mergeIntoListQuery } from '../../offline/listQueries';
 
 export const usePlanAssignments = memberId => {
   const { api } = useSession();
@@ -17,8 +17,8 @@ export const usePlanAssignments = memberId => {
 export const useAssignmentWrites = memberId => {
   const { api, queryClient } = useSession();
 
-  const applyAssignment = assignment => {
-    mergeIntoListQuery(queryClient, buildAssignmentsKey(memberId), assignment);
+  const applyAssignment = async assignment => {
+    await mergeIntoListQuery(queryClient, buildAssignmentsKey(memberId), assignment);
     queryClient.invalidateQueries({ queryKey: PLANS_KEY });
     queryClient.invalidateQueries({ queryKey: CLIENTS_KEY });
   };
@@ -28,7 +28,7 @@ export const useAssignmentWrites = memberId => {
       applyAssignment(await createPlanAssignment(api, { planId, memberId })),
     unassignPlan: async assignmentId => {
       await deletePlanAssignment(api, assignmentId);
-      applyAssignment({ id: assignmentId, isDeleted: true });
+      await applyAssignment({ id: assignmentId, isDeleted: true });
     },
   };
 };

@@ -1,14 +1,14 @@
 import { createScheduledWorkouts, updateScheduledWorkout } from '../../api/schedule';
 import { useSession } from '../../context/SessionContext';
 import { buildReminderUrl } from '../../domain/coaching/schedule';
+import { mergeIntoListQuery } from '../../offline/cacheUpdates';
 import { buildScheduleKey } from '../../offline/coaching/scheduleQueries';
-import { mergeIntoListQuery } from '../../offline/listQueries';
 
 export const useScheduleWrites = () => {
   const { api, queryClient, notificationManager, userId } = useSession();
 
-  const applyWorkouts = (...workouts) => {
-    mergeIntoListQuery(queryClient, buildScheduleKey(userId), ...workouts);
+  const applyWorkouts = async (...workouts) => {
+    await mergeIntoListQuery(queryClient, buildScheduleKey(userId), ...workouts);
     notificationManager.syncNotifications();
   };
   const editWorkout = async (workoutId, changes) =>

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../../context/SessionContext';
+import { UNCACHED_OPTIONS } from '../../offline/queryPersistence';
 
 /**
  * @typedef {{url: string, size?: 'full' | 'thumbnail', isDurable?: boolean} |
@@ -26,8 +27,7 @@ export const useImageUri = image => {
     queryFn: () => resolveUri(session, image),
     enabled: image !== null,
     staleTime: Infinity,
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_OPTIONS,
   });
 };
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createGoal, deleteGoal, fetchGoals, updateGoal, updateGoalStatus } from '../../api/goals';
 import { useSession } from '../../context/SessionContext';
 import { sortGoalsByStatus } from '../../domain/progress/goals';
-import { buildProgressKey, updateProgressCache } from './progressCache';
+import { buildProgressKey, updateProgressCache } from '../../offline/progress/progressQueries';
 
 const buildGoalsKey = memberId => buildProgressKey(memberId, 'goals');
 
@@ -28,13 +28,13 @@ export const useGoalWrites = () => {
   return {
     addGoal: async input => {
       const savedGoal = await createGoal(api, input);
-      updateList(goals => [savedGoal, ...goals.filter(goal => goal.id !== savedGoal.id)]);
+      await updateList(goals => [savedGoal, ...goals.filter(goal => goal.id !== savedGoal.id)]);
     },
     editGoal: async (id, input) => replaceGoal(await updateGoal(api, id, input)),
     setGoalStatus: async (id, status) => replaceGoal(await updateGoalStatus(api, id, status)),
     removeGoal: async id => {
       await deleteGoal(api, id);
-      updateList(goals => goals.filter(goal => goal.id !== id));
+      await updateList(goals => goals.filter(goal => goal.id !== id));
     },
   };
 };

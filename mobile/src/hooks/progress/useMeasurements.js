@@ -9,8 +9,8 @@ import {
 } from '../../api/measurements';
 import { useSession } from '../../context/SessionContext';
 import { mergeIntoPages } from '../../offline/pagedQueries';
+import { buildProgressKey, updateProgressCache } from '../../offline/progress/progressQueries';
 import { usePagedQuery } from '../usePagedQuery';
-import { buildProgressKey, updateProgressCache } from './progressCache';
 
 const buildListKey = (memberId, metric) => buildProgressKey(memberId, 'measurements', metric);
 
@@ -49,7 +49,7 @@ export const useMeasurementWrites = () => {
     editMeasurement: async (id, values) => mergeIntoList(await updateMeasurement(api, id, values)),
     removeMeasurement: async measurement => {
       await deleteMeasurement(api, measurement.id);
-      mergeIntoList({ ...measurement, isDeleted: true });
+      await mergeIntoList({ ...measurement, isDeleted: true });
     },
   };
 };

@@ -2,8 +2,8 @@ import { deletePhoto, fetchPhotoPage, updatePhoto, uploadPhoto } from '../../api
 import { useAdapters } from '../../context/AdaptersContext';
 import { useSession } from '../../context/SessionContext';
 import { mergeIntoPages } from '../../offline/pagedQueries';
+import { buildProgressKey, updateProgressCache } from '../../offline/progress/progressQueries';
 import { usePagedQuery } from '../usePagedQuery';
-import { buildProgressKey, updateProgressCache } from './progressCache';
 
 const buildPhotosKey = memberId => buildProgressKey(memberId, 'photos');
 
@@ -29,7 +29,7 @@ export const usePhotoWrites = () => {
     editPhoto: async (id, details) => mergeIntoList(await updatePhoto(api, id, details)),
     removePhoto: async ({ id, url }) => {
       await deletePhoto(api, id);
-      mergeIntoList({ id, isDeleted: true });
+      await mergeIntoList({ id, isDeleted: true });
       await imageCache.removeImage(url);
     },
   };

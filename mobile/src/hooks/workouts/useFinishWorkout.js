@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import fieldLimits from '../../api/fieldLimits.json';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useSession } from '../../context/SessionContext';
 import { useToastQueue } from '../../context/ToastQueueContext';
@@ -8,12 +7,11 @@ import { buildReminderUrl } from '../../domain/coaching/schedule';
 import { buildLogFromDraft, countDraftSets, parseCompletedSets } from '../../domain/workouts/draft';
 import { describePersonalBests, formatSet } from '../../domain/workouts/formatting';
 import { detectPersonalBest, isImplausibleGain } from '../../domain/workouts/personalBests';
+import { MAX_SET_COUNT } from '../../domain/workouts/setInputs';
 import { formatCount } from '../../utils/numbers';
 import { useAsyncAction } from '../useAsyncAction';
 import { useLogWrites } from './useLogWrites';
 import { useDraftActions } from './useWorkoutDraft';
-
-const MAX_SET_COUNT = fieldLimits.WorkoutLogInput.sets.maxItems;
 
 const describeBlockingError = ({ completedCount, invalidCount }) => {
   if (invalidCount > 0) {

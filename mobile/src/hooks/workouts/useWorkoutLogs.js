@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { fetchLog } from '../../api/workouts';
 import { useSession } from '../../context/SessionContext';
 import { mergeLogs, restrictLogToExercise } from '../../domain/workouts/logs';
+import { UNCACHED_OPTIONS } from '../../offline/queryPersistence';
 import {
   buildExerciseHistoryQuery,
   buildLogListQuery,
@@ -49,8 +50,7 @@ export const useWorkoutLog = (memberId, logId) => {
     // `initialData` keeps a log on screen after it leaves the list, as a deleted or backdated one does.
     initialData: listedLog,
     enabled: !listedLog,
-    gcTime: 0,
-    meta: { isPersisted: false },
+    ...UNCACHED_OPTIONS,
   });
   return combineQueries([logQuery], listedLog ?? logQuery.data);
 };

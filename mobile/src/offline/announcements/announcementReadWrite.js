@@ -1,4 +1,5 @@
 import { markAnnouncementRead } from '../../api/announcements';
+import { refetchAfterWrite } from '../cacheUpdates';
 import { ANNOUNCEMENT_LIST_KEY, updatePagedItem } from './announcementQueries';
 
 export const ANNOUNCEMENT_READ_WRITE = 'announcementRead';
@@ -12,8 +13,7 @@ export const sendAnnouncementReadWrite = async ({ id }, { api, queryClient }) =>
       throw error;
     }
   }
-  // Replaces a fetch in progress, whose response may predate the write.
-  await queryClient.cancelQueries({ queryKey: ANNOUNCEMENT_LIST_KEY });
-  updatePagedItem(queryClient, ANNOUNCEMENT_LIST_KEY, { id, isRead: true });
-  queryClient.invalidateQueries({ queryKey: ANNOUNCEMENT_LIST_KEY });
+  await refetchAfterWrite(queryClient, [ANNOUNCEMENT_LIST_KEY], () =>
+    updatePagedItem(queryClient, ANNOUNCEMENT_LIST_KEY, { id, isRead: true }),
+  );
 };

@@ -1,8 +1,7 @@
 import { fetchSchedule, fetchScheduledWorkout } from '../../api/schedule';
 import { applyLogsToWorkout, getOfflineRangeStart } from '../../domain/coaching/schedule';
 import { buildMemberKey } from '../queryKeys';
-
-const TRANSIENT_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
+import { UNCACHED_OPTIONS } from '../queryPersistence';
 
 export const buildScheduleKey = (memberId, ...parts) =>
   buildMemberKey(memberId, 'schedule', ...parts);
@@ -16,13 +15,13 @@ export const buildCurrentScheduleQuery = ({ api }, memberId) => ({
 export const buildScheduleRangeQuery = ({ api }, memberId, range) => ({
   queryKey: buildScheduleKey(memberId, 'range', range),
   queryFn: () => fetchSchedule(api, { memberId, ...range }),
-  ...TRANSIENT_OPTIONS,
+  ...UNCACHED_OPTIONS,
 });
 
 export const buildScheduledWorkoutQuery = ({ api }, memberId, workoutId) => ({
   queryKey: buildScheduleKey(memberId, 'workout', workoutId),
   queryFn: () => fetchScheduledWorkout(api, workoutId),
-  ...TRANSIENT_OPTIONS,
+  ...UNCACHED_OPTIONS,
 });
 
 export const applyLogToSchedule = ({ queryClient, userId }, log) =>

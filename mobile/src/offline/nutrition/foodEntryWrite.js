@@ -1,5 +1,6 @@
 import { deleteFoodEntry, putFoodEntry } from '../../api/nutrition';
 import { mergeRecords } from '../../domain/recordMerge';
+import { refetchAfterWrite } from '../cacheUpdates';
 import { sendRecordWrite } from '../queuedRecords';
 import { buildFoodKey } from './nutritionQueries';
 
@@ -29,7 +30,7 @@ export const sendFoodEntryWrite = async (entry, session) => {
     putRecord: putFoodEntry,
     deleteRecord: deleteFoodEntry,
   });
-  await queryClient.cancelQueries({ queryKey: buildFoodKey(userId) });
-  applyEntryToCache(session, storedEntry);
-  queryClient.invalidateQueries({ queryKey: buildFoodKey(userId) });
+  await refetchAfterWrite(queryClient, [buildFoodKey(userId)], () =>
+    applyEntryToCache(session, storedEntry),
+  );
 };

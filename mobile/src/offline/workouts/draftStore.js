@@ -2,7 +2,7 @@ import moment from 'moment';
 import { createStore } from 'zustand/vanilla';
 
 import { createDraftSet, isLiveDraft } from '../../domain/workouts/draft';
-import { moveItem } from '../../utils/arrays';
+import { insertItem, moveItem } from '../../utils/arrays';
 
 const STORAGE_NAME = 'workoutDraft';
 const MIN_REST_SECONDS = 15;
@@ -27,12 +27,6 @@ const createDraftActions = setState => {
     updateSets(exerciseId, sets =>
       sets.map(set => (set.id === setId ? { ...set, ...getChanges(set) } : set)),
     );
-
-  const insertItem = (items, index, item) => [
-    ...items.slice(0, index),
-    item,
-    ...items.slice(index),
-  ];
 
   return {
     openDraft: draft => setState({ draft }),

@@ -1,9 +1,10 @@
 import { deleteLog, putLog } from '../../api/workouts';
 import { getExerciseIds, restrictLogToExercise } from '../../domain/workouts/logs';
 import { mergeSeriesPoints } from '../../domain/workouts/series';
-import { applyLogToSchedule } from '../coaching/scheduleQueries';
+import { refetchAfterWrite } from '../cacheUpdates';
+import { applyLogToSchedule, buildScheduleKey } from '../coaching/scheduleQueries';
 import { EMPTY_PAGES, mergeIntoPages } from '../pagedQueries';
-import { buildMemberKey } from '../queryKeys';
+import { buildProgressKey } from '../progress/progressQueries';
 import { sendRecordWrite } from '../queuedRecords';
 import {
   buildExerciseHistoryQuery,
@@ -44,8 +45,13 @@ const applyLogToCache = (session, log) => {
 export const sendWorkoutLogWrite = async (log, session) => {
   const { api, queryClient, userId } = session;
   const storedLog = await sendRecordWrite(api, log, { putRecord: putLog, deleteRecord: deleteLog });
-  await queryClient.cancelQueries({ queryKey: buildWorkoutKey(userId) });
-  applyLogToCache(session, storedLog);
-  applyLogToSchedule(session, storedLog);
-  queryClient.invalidateQueries({ queryKey: buildMemberKey(userId) });
+  const affectedKeys = [
+    buildWorkoutKey(userId),
+    buildScheduleKey(userId),
+    buildProgressKey(userId),
+  ];
+  await refetchAfterWrite(queryClient, affectedKeys, () => {
+    applyLogToCache(session, storedLog);
+    applyLogToSchedule(session, storedLog);
+  });
 };

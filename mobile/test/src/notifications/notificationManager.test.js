@@ -4,9 +4,9 @@ import { syncNotificationsInBackground } from '../../../src/notifications/backgr
 import { getSharedAuth } from '../../../src/session/sharedAuth';
 import { registerCleanup } from '../../support/cleanups';
 import { createDevice } from '../../support/device';
+import { MINUTE_MS } from '../../support/durations';
 import { setUpServer } from '../../support/server';
 
-const MINUTE_MS = 60_000;
 const PAYLOAD = { title: 'Push day', body: 'Starts soon', url: 'topset://train' };
 
 const server = setUpServer();

@@ -1,8 +1,7 @@
 import { createNotificationPresenter } from '../../../src/notifications/notificationPresenter';
 import { createUserStorage } from '../../../src/offline/userStorage';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../../support/durations';
 
 let adapters;
 let notifications;

@@ -1,8 +1,9 @@
 import { createAuthStore } from '../../../src/session/authStore';
 import { readCredentials } from '../../../src/session/credentials';
-import { createDevice, setUpServer } from '../../support';
 import { registerCleanup } from '../../support/cleanups';
+import { createDevice } from '../../support/device';
 import { YEAR_MS } from '../../support/durations';
+import { setUpServer } from '../../support/server';
 
 const server = setUpServer();
 let adapters;
