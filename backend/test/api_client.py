@@ -11,9 +11,12 @@ class ApiClient(AsyncClient):
         self.app = app
         self.user = user
 
-    def _add_token(self, request):
+    def build_token_header(self):
         token = create_access_token(self.user, self.app.state.settings, self.app.state.gateways.clock.get_time())
-        request.headers["Authorization"] = f"Bearer {token}"
+        return {"Authorization": f"Bearer {token}"}
+
+    def _add_token(self, request):
+        request.headers.update(self.build_token_header())
         return request
 
     async def get_json(self, path, **params):

@@ -2,9 +2,11 @@ import pytest
 
 from dev.databases import create_temporary_database, get_database_name, migrate_database
 from dev.settings import DevSettings
+from test.access.matrix import Actors
 from test.api_client import ApiClient
 from test.app import create_test_app
 from test.factories.users import create_user
+from test.production_server import ProductionServer
 from test.socket_client import TIMEOUT_SECONDS, SocketClient, serve_app
 from topset.access.tokens import create_access_token
 from topset.users.models import Role
@@ -115,3 +117,17 @@ async def exercise_ids(coach):
 @pytest.fixture
 def bench_press_id(exercise_ids):
     return exercise_ids["Bench press"]
+
+
+@pytest.fixture
+async def actors(anonymous_client, member, coach, staff, create_client):
+    other_coach = await create_client(Role.COACH)
+    other_member = await create_client(coach_id=other_coach.user.id)
+    return Actors(anonymous_client, member, other_member, coach, other_coach, staff)
+
+
+@pytest.fixture
+def production_server(app, tmp_path):
+    """A server process on the database of `app`."""
+    with ProductionServer(app.state.settings, tmp_path / "server.log") as server:
+        yield server

@@ -1,6 +1,8 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from dev.discovery import import_submodules
+from test.access import cases
 from test.api_client import ApiClient
 
 
@@ -41,3 +43,7 @@ class AccessCase:
     path: str
     allowed: set[str]
     prepare_request: Callable = prepare_empty_request
+
+
+def list_access_cases():
+    return [case for module in import_submodules(cases).values() for case in module.CASES]

@@ -1,19 +1,9 @@
 import pytest
 from fastapi.routing import iter_route_contexts
 
-from dev.discovery import import_submodules
-from test.access import cases
-from test.access.matrix import Actors
-from topset.users.models import Role
+from test.access.matrix import list_access_cases
 
-CASES = [case for module in import_submodules(cases).values() for case in module.CASES]
-
-
-@pytest.fixture
-async def actors(anonymous_client, member, coach, staff, create_client):
-    other_coach = await create_client(Role.COACH)
-    other_member = await create_client(coach_id=other_coach.user.id)
-    return Actors(anonymous_client, member, other_member, coach, other_coach, staff)
+CASES = list_access_cases()
 
 
 def test_matrix_lists_every_route(app):

@@ -1,7 +1,6 @@
 """From an empty database to a signed-in member, with real mail to an SMTP server on loopback."""
 
 import asyncio
-import os
 import re
 import sys
 from dataclasses import replace
@@ -14,6 +13,7 @@ from aiosmtpd.smtp import SMTP
 from dev.databases import PYPROJECT_PATH
 from test.api_client import ApiClient
 from test.factories.accounts import extract_code, invite_user, post_password
+from test.production_server import build_environment
 from topset.mail.smtp import SmtpMailer, SmtpSettings
 
 
@@ -40,11 +40,14 @@ async def received_messages(monkeypatch):
 
 
 async def run_invite_command(settings):
-    environment = {name.upper(): str(value) for name, value in settings.model_dump(exclude_none=True).items()}
-    environment["SECRET_KEY"] = settings.secret_key.get_secret_value()
     arguments = ["-m", "topset.accounts.invite_staff", "--name", "Sam Whitaker", "--email", "sam@example.com"]
     process = await asyncio.create_subprocess_exec(
-        sys.executable, *arguments, cwd=PYPROJECT_PATH.parent, env=os.environ | environment, stdout=PIPE, stderr=STDOUT
+        sys.executable,
+        *arguments,
+        cwd=PYPROJECT_PATH.parent,
+        env=build_environment(settings),
+        stdout=PIPE,
+        stderr=STDOUT,
     )
     output, _ = await process.communicate()
     return process.returncode, output.decode()

@@ -3,25 +3,11 @@ from unittest.mock import AsyncMock
 import pytest
 from sqlmodel import select
 
-from dev.databases import connect_to_server, get_database_name
 from test.api_client import get_error
+from test.database_control import set_connections_allowed, terminate_connections
 from topset.core.database import run_after_commit
 from topset.core.dependencies import RequestSession
 from topset.users.models import User
-
-
-def cut_connections(database_url):
-    with connect_to_server(database_url) as connection:
-        connection.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-            "WHERE datname = %s AND usename = current_user",
-            [get_database_name(database_url)],
-        )
-
-
-def set_connections_allowed(database_url, is_allowed):
-    with connect_to_server(database_url) as connection:
-        connection.execute(f"ALTER DATABASE {get_database_name(database_url)} ALLOW_CONNECTIONS {is_allowed}")
 
 
 async def test_after_commit_callback_sees_the_committed_write(database, member):
@@ -62,16 +48,16 @@ async def test_failing_callback_does_not_stop_later_callbacks(database):
 
 
 async def test_failed_commit_is_not_reported_as_success(app, anonymous_client, database_url):
-    @app.post("/cut-before-commit")
-    async def cut_before_commit(session: RequestSession):
+    @app.post("/terminate-before-commit")
+    async def terminate_before_commit(session: RequestSession):
         await session.exec(select(1))
-        cut_connections(database_url)
+        terminate_connections(database_url)
 
-    assert get_error(await anonymous_client.post("/cut-before-commit")) == (503, "service_unavailable")
+    assert get_error(await anonymous_client.post("/terminate-before-commit")) == (503, "service_unavailable")
 
 
-async def test_cut_idle_connection_is_replaced_without_an_error(member, database_url):
-    cut_connections(database_url)
+async def test_terminated_idle_connection_is_replaced_without_an_error(member, database_url):
+    terminate_connections(database_url)
 
     assert (await member.get("/me")).status_code == 200
 
