@@ -12,6 +12,7 @@ from topset.core.error_handler import register_error_handler
 from topset.core.errors import ErrorOutput
 from topset.core.gateways import Gateways
 from topset.core.jobs import schedule_jobs
+from topset.core.log_config import configure_logging
 from topset.core.settings import Settings
 from topset.core.sockets import SocketGateway
 from topset.mail.gateway import Mailer
@@ -69,6 +70,7 @@ def create_gateways(
 
 def create_production_app() -> FastAPI:
     """The production entry point: `uvicorn --factory topset.main:create_production_app`."""
+    configure_logging()
     settings = Settings()
     mailer = SmtpMailer(SmtpSettings(), settings.club_name)
     clock = SystemClock()

@@ -39,6 +39,7 @@ def test_production_refuses_to_start_without_a_setting(monkeypatch, name):
         ("DATABASE_URL", "sqlite://"),
         ("SECRET_KEY", "short"),
         ("CLUB_TIME_ZONE", "Mars/Olympus"),
+        ("MEDIA_DIRECTORY", ""),
         ("PUBLIC_URL", "club.example.com"),
         ("SMTP_SECURITY", "optional"),
         ("SMTP_SENDER", "club"),
@@ -49,3 +50,9 @@ def test_production_refuses_to_start_with_an_invalid_setting(monkeypatch, name, 
 
     with pytest.raises(ValidationError, match=name.removeprefix("SMTP_").lower()):
         create_production_app()
+
+
+def test_empty_optional_setting_takes_its_default(monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "")
+
+    assert create_production_app().state.settings.redis_url is None

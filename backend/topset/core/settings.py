@@ -8,7 +8,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 class DatabaseSettings(BaseSettings):
     """The subset of the settings that migrations need."""
 
-    model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgresql://", repr=False)
 
@@ -25,3 +25,6 @@ class Settings(DatabaseSettings):
     # Required with more than one worker, so that socket events reach the clients of the others.
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)
+
+    def build_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path

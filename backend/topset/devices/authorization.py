@@ -29,7 +29,7 @@ def hash_secret(secret: str) -> str:
 
 
 def build_request(context: ProviderContext, state: str, code_verifier: str) -> AuthorizationRequest:
-    redirect_uri = str(context.settings.public_url).rstrip("/") + CALLBACK_PATH.format(provider=context.provider)
+    redirect_uri = context.settings.build_public_url(CALLBACK_PATH.format(provider=context.provider))
     return AuthorizationRequest(state, code_verifier, redirect_uri)
 
 

@@ -21,7 +21,7 @@ def render_code_mail(user: User, code: str, purpose: CodePurpose, settings: Sett
         "name": user.name,
         "role": user.role,
         "code": code,
-        "link": f"{str(settings.public_url).rstrip('/')}{LANDING_PAGE_PATH}?code={code}",
+        "link": settings.build_public_url(f"{LANDING_PAGE_PATH}?code={code}"),
         "lifetime": purpose.lifetime_text,
     }
     return Mail(
