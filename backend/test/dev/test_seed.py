@@ -4,12 +4,13 @@ from dev.seed import seed_database_if_empty
 from dev.seed.accounts import LOGINS
 from test.api_client import ApiClient
 from test.factories.auth import post_login
-from topset.users.service import find_user_by_email
+from topset.users.models import User
+from topset.users.service import find_user
 
 
 async def find_seed_member(database):
     async with database.begin_transaction() as session:
-        return await find_user_by_email(session, LOGINS["member"]["email"])
+        return await find_user(session, User.email == LOGINS["member"]["email"])
 
 
 async def test_every_login_signs_in_with_its_role(app, anonymous_client):

@@ -1,15 +1,17 @@
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from topset.access.tokens import Claims
 from topset.core.errors import AccessDeniedError, InvalidTokenError
 from topset.users.models import Role, User
+from topset.users.service import find_user, find_user_for_update
 
 
-async def get_token_user(session: AsyncSession, claims: Claims) -> User:
-    user = (await session.exec(select(User).where(User.auth_subject == claims.sub))).first()
+async def get_token_user(session: AsyncSession, claims: Claims, *, for_update: bool = False) -> User:
+    """`for_update` locks the user, which serializes the caller with a revocation of the user's tokens."""
+    has_subject = User.auth_subject == claims.sub
+    user = await (find_user_for_update if for_update else find_user)(session, has_subject)
     if user is None or not user.is_active:
         raise InvalidTokenError("Token subject is not an active user")
     return user

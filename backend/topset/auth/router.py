@@ -12,7 +12,7 @@ async def log_in_user(
     session: RequestSession, database: AppDatabase, body: LoginInput, settings: AppSettings, now: CurrentTime
 ) -> LoginOutput:
     user = await service.verify_credentials(database, body, settings, now)
-    return await service.log_in_user(session, user, settings, now)
+    return await service.log_in_user(session, await service.lock_verified_user(session, user), settings, now)
 
 
 @router.post("/auth/refresh")

@@ -19,7 +19,7 @@ EXPIRY_MARGIN = timedelta(seconds=2 * JOB_INTERVAL_SECONDS)
 
 async def register_connection(context: TransactionContext, socket_id: str, token: str) -> User:
     claims = decode_token(token, AccessClaims, context.settings, context.now + EXPIRY_MARGIN)
-    user = await get_token_user(context.session, claims)
+    user = await get_token_user(context.session, claims, for_update=True)
     expires_at = datetime.fromtimestamp(claims.exp, UTC)
     context.session.add(SocketConnection(socket_id=socket_id, user_id=user.id, token_expires_at=expires_at))
     return user

@@ -7,8 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from topset.users.models import User
 
 
-async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
-    return (await session.exec(select(User).where(User.email == email))).first()
+async def find_user(session: AsyncSession, *conditions: ColumnElement[bool] | bool) -> User | None:
+    return (await session.exec(select(User).where(*conditions))).first()
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
