@@ -1,5 +1,6 @@
 import pytest
 
+from test.factories.auth import post_login
 from test.factories.chat import (
     get_open_thread,
     get_send_error,
@@ -82,3 +83,19 @@ async def test_returning_coach_resumes_their_thread(staff, member, coach, thread
     await assign_coach(staff, member, coach)
 
     assert (await get_open_thread(coach))["id"] == thread_id
+
+
+async def test_deactivating_a_coach_updates_the_threads_of_their_clients(member_socket, staff, coach):
+    await staff.post(f"/users/{coach.user.id}/deactivate")
+
+    assert await member_socket.drain_events("threads:changed") == [{}]
+
+
+@pytest.mark.usefixtures("message")
+async def test_reactivated_coach_has_no_notification_from_an_earlier_client(anonymous_client, staff, coach):
+    await staff.post(f"/users/{coach.user.id}/deactivate")
+    await staff.post(f"/users/{coach.user.id}/reactivate")
+
+    tokens = (await post_login(anonymous_client, coach.user.email)).json()
+    anonymous_client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
+    assert await anonymous_client.list_items("/notifications") == []

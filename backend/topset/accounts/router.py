@@ -14,7 +14,6 @@ from topset.accounts.schemas import (
     CoachAssignmentInput,
     CreatedAccountOutput,
 )
-from topset.chat.reassignment import publish_reassignment
 from topset.core.dependencies import AppGateways, CurrentTime, RequestSession
 from topset.core.fields import Text
 from topset.core.pagination import Cursor
@@ -74,13 +73,12 @@ async def correct_email(
 async def assign_coach(
     session: RequestSession, gateways: AppGateways, user_id: UUID, body: CoachAssignmentInput
 ) -> None:
-    await service.assign_coach(session, user_id, body.coach_id)
-    await publish_reassignment(session, gateways, user_id, body.coach_id)
+    await service.assign_coach(session, gateways, user_id, body.coach_id)
 
 
 @router.post("/users/{user_id}/deactivate", status_code=204)
 async def deactivate_account(session: RequestSession, gateways: AppGateways, user_id: UUID) -> None:
-    await service.deactivate_account(session, gateways.sockets, user_id)
+    await service.deactivate_account(session, gateways, user_id)
 
 
 @router.post("/users/{user_id}/reactivate", status_code=204)

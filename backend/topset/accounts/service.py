@@ -5,8 +5,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from topset.accounts.errors import LastStaffAccountError
 from topset.auth.token_families import revoke_user_tokens
+from topset.chat.reassignment import publish_reassignment
 from topset.core.errors import FieldError, InvalidInputError, NotFoundError
-from topset.core.sockets import SocketGateway
+from topset.core.gateways import Gateways
 from topset.password_codes.issuing import revoke_code
 from topset.users.models import Role, User
 from topset.users.service import find_user_for_update
@@ -19,7 +20,7 @@ async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def assign_coach(session: AsyncSession, member_id: UUID, coach_id: UUID | None) -> None:
+async def assign_coach(session: AsyncSession, gateways: Gateways, member_id: UUID, coach_id: UUID | None) -> None:
     """The only writer of `User.coach_id`. A `coach_id` of None clears the assignment."""
     if coach_id is not None:
         # Locking the coach first excludes a concurrent deactivation, which takes its locks in the same order.
@@ -31,6 +32,7 @@ async def assign_coach(session: AsyncSession, member_id: UUID, coach_id: UUID | 
     if member is None:
         raise NotFoundError(f"Member {member_id} does not exist")
     member.coach_id = coach_id
+    await publish_reassignment(session, gateways, member_id, coach_id)
 
 
 async def lock_active_staff(session: AsyncSession) -> list[UUID]:
@@ -39,16 +41,16 @@ async def lock_active_staff(session: AsyncSession) -> list[UUID]:
     return list(await session.exec(statement.order_by(col(User.id)).with_for_update(key_share=True)))
 
 
-async def deactivate_account(session: AsyncSession, sockets: SocketGateway, user_id: UUID) -> None:
+async def deactivate_account(session: AsyncSession, gateways: Gateways, user_id: UUID) -> None:
     # The locks serialize deactivations, so two staff users cannot deactivate each other concurrently.
     if await lock_active_staff(session) == [user_id]:
         raise LastStaffAccountError(f"User {user_id} is the last active staff account")
     user = await get_user_for_update(session, user_id)
     # A deactivated coach cannot answer, so their clients return to having no coach.
     for client_id in (await session.exec(select(User.id).filter_by(coach_id=user_id))).all():
-        await assign_coach(session, client_id, None)
+        await assign_coach(session, gateways, client_id, None)
     user.is_active = False
-    await revoke_user_tokens(session, sockets, user)
+    await revoke_user_tokens(session, gateways.sockets, user)
     await revoke_code(session, user_id)
 
 
