@@ -1,16 +1,23 @@
+import asyncio
+import threading
 from io import BytesIO
 from random import Random
 
 import pytest
 from PIL import ExifTags, Image
+from sqlalchemy import event
 
 from test.api_client import get_error
 from test.factories.images import build_upload, encode_test_image, list_media_files, upload_avatar
+from test.factories.progress import create_photo
+from test.socket_client import TIMEOUT_SECONDS
 from topset.core.body_limit import MAX_BODY_BYTES
-from topset.images.schemas import MAX_UPLOAD_BYTES
+from topset.images.encoding import encode_image
+from topset.images.schemas import MAX_UPLOAD_BYTES, ImageSize
 from topset.images.service import delete_image, store_image
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+UPLOAD_COUNT_ABOVE_POOL_SIZE = 12
 
 
 class EndlessUpload:
@@ -116,3 +123,44 @@ async def test_rollback_removes_new_files_and_keeps_deleted_ones(app, database):
         await replace_image_and_fail()
 
     assert list_media_files(app) == committed_files
+
+
+async def test_commit_with_an_unknown_outcome_keeps_new_files(app, database):
+    def raise_connection_error(_session):
+        raise ConnectionResetError
+
+    async def store_image_and_lose_commit_response():
+        async with database.begin_transaction() as session:
+            event.listen(session.sync_session, "after_commit", raise_connection_error)
+            await store_image(session, app.state.settings, BytesIO(encode_test_image()))
+
+    with pytest.raises(ConnectionResetError):
+        await store_image_and_lose_commit_response()
+
+    assert len(list_media_files(app)) == len(ImageSize)
+
+
+async def test_malformed_multipart_body_is_invalid_input(member):
+    response = await member.put("/me/avatar", content=b"not multipart", headers=MULTIPART_HEADERS)
+
+    assert get_error(response) == (422, "invalid_input")
+
+
+async def test_uploads_that_wait_for_the_encoder_leave_database_connections_free(member, monkeypatch):
+    encoding_started, encoding_allowed = threading.Event(), threading.Event()
+
+    def encode_when_allowed(file):
+        encoding_started.set()
+        encoding_allowed.wait()
+        return encode_image(file)
+
+    monkeypatch.setattr("topset.images.service.encode_image", encode_when_allowed)
+    uploads = asyncio.gather(*(create_photo(member) for _ in range(UPLOAD_COUNT_ABOVE_POOL_SIZE)))
+    try:
+        await asyncio.to_thread(encoding_started.wait, TIMEOUT_SECONDS)
+        response = await member.get("/me")
+    finally:
+        encoding_allowed.set()
+
+    assert response.status_code == 200
+    assert len(await uploads) == UPLOAD_COUNT_ABOVE_POOL_SIZE

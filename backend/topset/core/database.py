@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 logger = logging.getLogger(__name__)
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
-AFTER_ROLLBACK_KEY = "after_rollback_callbacks"
+ON_ROLLBACK_KEY = "on_rollback_callbacks"
 
 # Every wait has a timeout, so that a cut connection or a held lock cannot occupy the pool indefinitely.
 CONNECTION_PARAMETERS = {
@@ -30,9 +30,9 @@ def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[obj
     session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
-def run_after_rollback(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
-    """Undo a side effect if the transaction of `session` does not commit."""
-    session.info.setdefault(AFTER_ROLLBACK_KEY, []).append(callback)
+def run_on_rollback(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Undo a side effect if the transaction fails before COMMIT. A COMMIT that raises may still have succeeded."""
+    session.info.setdefault(ON_ROLLBACK_KEY, []).append(callback)
 
 
 async def run_callbacks(session: AsyncSession, key: str) -> None:
@@ -40,7 +40,7 @@ async def run_callbacks(session: AsyncSession, key: str) -> None:
         try:
             await callback()
         except Exception:
-            # The transaction has ended at this point, so the caller must still see its outcome.
+            # The outcome of the transaction is decided at this point, and the caller must still see it.
             logger.exception("A callback in %s failed", key)
 
 
@@ -60,12 +60,13 @@ class Database:
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Run one request, job or socket event: commit on exit, roll back on an exception."""
         session = AsyncSession(self._engine, expire_on_commit=False)
-        try:
-            async with session, session.begin():
+        async with session, session.begin():
+            try:
                 yield session
-        except BaseException:
-            await run_callbacks(session, AFTER_ROLLBACK_KEY)
-            raise
+                await session.flush()
+            except BaseException:
+                await run_callbacks(session, ON_ROLLBACK_KEY)
+                raise
         await run_callbacks(session, AFTER_COMMIT_KEY)
 
     async def aclose(self) -> None:

@@ -13,7 +13,7 @@ import aiofiles.os
 from fastapi import Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from topset.core.database import run_after_commit, run_after_rollback
+from topset.core.database import run_after_commit, run_on_rollback
 from topset.core.errors import NotFoundError
 from topset.core.settings import Settings
 from topset.images.encoding import encode_image
@@ -55,7 +55,7 @@ async def store_image(session: AsyncSession, settings: Settings, file: BinaryIO)
     """Write `file` in every size. A rollback of `session` removes the files."""
     image = await asyncio.get_running_loop().run_in_executor(ENCODING_EXECUTOR, encode_image, file)
     image_id = uuid4()
-    run_after_rollback(session, lambda: remove_files(settings, image_id))
+    run_on_rollback(session, lambda: remove_files(settings, image_id))
     await write_file(build_file_path(settings, image_id, ImageSize.FULL), image.content)
     await write_file(build_file_path(settings, image_id, ImageSize.THUMBNAIL), image.thumbnail_content)
     return StoredImage(image_id, image.width, image.height)
