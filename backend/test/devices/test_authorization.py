@@ -12,7 +12,9 @@ from test.factories.devices import (
     send_callback,
     start_authorization,
 )
-from topset.devices.models import DeviceLink
+from test.factories.jobs import run_all_jobs
+from topset.devices.authorization import AUTHORIZATION_LIFETIME
+from topset.devices.models import DeviceAuthorization, DeviceLink
 from topset.wearables.settings import build_credentials
 
 COMPLETION_PATH = "/devices/fitbit/complete"
@@ -92,3 +94,14 @@ async def test_unconfigured_provider_cannot_be_connected(app, member):
 def test_client_id_without_a_secret_is_a_configuration_error():
     with pytest.raises(ValueError, match="FITBIT_CLIENT_SECRET"):
         build_credentials("FITBIT", "id", None)
+
+
+async def test_nightly_job_deletes_only_expired_authorizations(app, database, clock, member):
+    await grant_consent(member, "fitbit")
+    clock.advance_time(AUTHORIZATION_LIFETIME)
+    await start_authorization(member, "withings")
+
+    await run_all_jobs(app)
+
+    async with database.begin_transaction() as session:
+        assert (await session.exec(select(DeviceAuthorization.provider))).all() == ["withings"]

@@ -1,5 +1,6 @@
 from test.api_client import get_error, get_invalid_fields
 from test.factories.coaching import create_exercise, create_plan
+from test.factories.progress import build_exercise_goal, create_goal
 from test.factories.workouts import build_log, build_set, put_log, save_log
 
 
@@ -49,3 +50,10 @@ async def test_archived_exercise_can_be_logged(coach, member):
     await put_exercise(coach, exercise, isArchived=True)
 
     assert (await put_log(member, build_log([build_set(exercise["id"])]))).status_code == 200
+
+
+async def test_exercise_of_a_goal_keeps_its_unit(coach, member):
+    exercise = await create_exercise(coach)
+    await create_goal(member, **build_exercise_goal(exercise["id"]))
+
+    assert get_error(await put_exercise(coach, exercise, unit="time_s")) == (409, "exercise_in_use")

@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass
 from typing import Any, TypeVar
 
@@ -27,10 +28,12 @@ class ProviderHttp:
         """Raise `ProviderUnavailableError` for a network failure, HTTP 429 or HTTP 5xx."""
         headers = {"Authorization": f"Bearer {access_token}"} if access_token else {}
         # One client per request, so that members share no cookies. The connections belong to `transport`.
-        client = httpx.AsyncClient(transport=self.transport, timeout=REQUEST_TIMEOUT_SECONDS)
+        client = httpx.AsyncClient(transport=self.transport, timeout=None)
         try:
-            response = await client.request(method, url, headers=headers, **options)
-        except httpx.RequestError as error:
+            # The timeout of httpx applies to each read, so it does not bound a response that arrives slowly.
+            async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
+                response = await client.request(method, url, headers=headers, **options)
+        except (httpx.RequestError, TimeoutError) as error:
             raise ProviderUnavailableError(f"{method} {url} failed with {type(error).__name__}") from error
         if response.status_code == httpx.codes.TOO_MANY_REQUESTS or response.is_server_error:
             raise ProviderUnavailableError(f"{method} {url} returned HTTP {response.status_code}")
