@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 
 from topset.access.dependencies import get_current_user
 from topset.core.body_limit import BodyLimitMiddleware
+from topset.core.cache_control import NoStoreMiddleware
 from topset.core.clock import Clock, SystemClock
 from topset.core.database import Database
 from topset.core.error_handler import register_error_handler
@@ -45,6 +46,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.database = Database(settings.database_url)
 
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handler(app)
     for router in PUBLIC_ROUTERS:
         app.include_router(router)

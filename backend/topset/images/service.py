@@ -72,5 +72,4 @@ async def build_image_response(settings: Settings, image_id: UUID, size: ImageSi
             content = await file.read()
     except FileNotFoundError as error:
         raise NotFoundError(f"Image {image_id} does not exist") from error
-    # The app has its own cache, which sign-out clears. A copy in the phone's HTTP cache would outlive that.
-    return JpegResponse(content, headers={"Cache-Control": "no-store"})
+    return JpegResponse(content)

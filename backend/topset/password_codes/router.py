@@ -16,7 +16,6 @@ from topset.password_codes.schemas import MAX_CODE_INPUT_LENGTH, PasswordResetIn
 RESET_RATE_LIMIT = RateLimit(action="password_reset", max_attempts=3, window=timedelta(minutes=15))
 
 LANDING_PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",
