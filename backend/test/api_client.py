@@ -24,6 +24,11 @@ class ApiClient(AsyncClient):
         assert response.status_code == 200, response.text
         return response.json()
 
+    async def create_resource(self, path, **request):
+        response = await self.post(path, **request)
+        assert response.status_code == 201, response.text
+        return response.json()
+
     async def list_items(self, path, **params):
         """Return the items of every page."""
         page = await self.get_json(path, **params)

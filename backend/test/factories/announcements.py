@@ -3,9 +3,7 @@ def build_announcement(**overrides):
 
 
 async def create_announcement(staff, **overrides):
-    response = await staff.post("/announcements", json=build_announcement(**overrides))
-    assert response.status_code == 201, response.text
-    return response.json()
+    return await staff.create_resource("/announcements", json=build_announcement(**overrides))
 
 
 async def update_announcement(staff, announcement, **overrides):

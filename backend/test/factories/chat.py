@@ -31,6 +31,4 @@ async def list_messages(client, thread_id):
 
 
 async def upload_chat_image(client, thread_id):
-    response = await client.post(f"/threads/{thread_id}/images", files=build_upload())
-    assert response.status_code == 201, response.text
-    return response.json()["imagePath"]
+    return (await client.create_resource(f"/threads/{thread_id}/images", files=build_upload()))["imagePath"]

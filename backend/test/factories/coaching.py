@@ -11,20 +11,14 @@ def build_plan(*days):
     return {"name": "Winter strength", "days": list(days)}
 
 
-async def post_resource(client, path, body):
-    response = await client.post(path, json=body)
-    assert response.status_code == 201, response.text
-    return response.json()
-
-
 async def create_exercise(coach, **overrides):
-    return await post_resource(coach, "/exercises", build_exercise(**overrides))
+    return await coach.create_resource("/exercises", json=build_exercise(**overrides))
 
 
 async def create_plan(coach, day_titles=("Push day",)):
     exercise = await create_exercise(coach)
     days = [build_day(exercise["id"], title=title) for title in day_titles]
-    return await post_resource(coach, "/plans", build_plan(*days))
+    return await coach.create_resource("/plans", json=build_plan(*days))
 
 
 def build_assignment(plan, member):
@@ -32,7 +26,9 @@ def build_assignment(plan, member):
 
 
 async def assign_plan(coach, member, plan=None):
-    return await post_resource(coach, "/plan-assignments", build_assignment(plan or await create_plan(coach), member))
+    return await coach.create_resource(
+        "/plan-assignments", json=build_assignment(plan or await create_plan(coach), member)
+    )
 
 
 def build_scheduled_workout(member, delay=timedelta(minutes=20), **overrides):
@@ -41,7 +37,7 @@ def build_scheduled_workout(member, delay=timedelta(minutes=20), **overrides):
 
 
 async def schedule_workout(member, **options):
-    return await post_resource(member, "/schedule", build_scheduled_workout(member, **options))
+    return await member.create_resource("/schedule", json=build_scheduled_workout(member, **options))
 
 
 async def get_schedule_state(member, workout):

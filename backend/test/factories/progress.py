@@ -4,12 +4,6 @@ from test.factories.images import build_upload
 from topset.measurements.models import Measurement
 
 
-async def post_record(client, path, **request):
-    response = await client.post(path, **request)
-    assert response.status_code == 201, response.text
-    return response.json()
-
-
 def build_goal(**overrides):
     goal = {"title": "Get to 80 kg", "metric": "weightKg", "startValue": 90, "targetValue": 80, "direction": "down"}
     return goal | overrides
@@ -21,11 +15,11 @@ def build_exercise_goal(exercise_id, **overrides):
 
 
 async def create_goal(client, **overrides):
-    return await post_record(client, "/goals", json=build_goal(**overrides))
+    return await client.create_resource("/goals", json=build_goal(**overrides))
 
 
 async def create_measurement(client, value, **overrides):
-    return await post_record(client, "/measurements", json={"metric": "weightKg", "value": value} | overrides)
+    return await client.create_resource("/measurements", json={"metric": "weightKg", "value": value} | overrides)
 
 
 async def insert_imported_measurement(client, **overrides):
@@ -38,4 +32,4 @@ async def insert_imported_measurement(client, **overrides):
 
 
 async def create_photo(client, content=None, **fields):
-    return await post_record(client, "/photos", files=build_upload(content), data={"pose": "front"} | fields)
+    return await client.create_resource("/photos", files=build_upload(content), data={"pose": "front"} | fields)

@@ -11,7 +11,7 @@ from topset.users.models import User
 
 
 class MemberRecord(TableModel):
-    """Base of the tables whose rows belong to one member and get their id from the server."""
+    """Base of the tables whose rows belong to one member."""
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     member_id: UUID = Field(foreign_key="users.id")

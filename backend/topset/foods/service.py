@@ -46,7 +46,7 @@ async def delete_entry(
 async def list_day_entries(session: AsyncSession, member_id: UUID, day: date, cursor: str | None) -> FoodEntryPage:
     statement = select(FoodEntry).where(FoodEntry.member_id == member_id, FoodEntry.date == day)
     rows, next_cursor = await DAY_PAGINATOR.fetch_page(session, statement, cursor)
-    return FoodEntryPage(items=[FoodEntryOutput.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return FoodEntryPage(items=rows, next_cursor=next_cursor)
 
 
 async def list_recent_foods(session: AsyncSession, member_id: UUID) -> FoodEntryPage:
@@ -65,4 +65,4 @@ async def list_recent_foods(session: AsyncSession, member_id: UUID) -> FoodEntry
     )
     statement = select(FoodEntry).where(col(FoodEntry.id).in_(latest_id_per_name))
     rows = await session.exec(statement.order_by(*newest_first).limit(RECENT_FOOD_COUNT))
-    return FoodEntryPage(items=[FoodEntryOutput.model_validate(row) for row in rows], next_cursor=None)
+    return FoodEntryPage(items=rows.all(), next_cursor=None)

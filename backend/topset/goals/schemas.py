@@ -11,13 +11,14 @@ from topset.core.schemas import Schema
 from topset.goals.models import GoalDirection, GoalStatus
 from topset.measurements.ranges import PLAUSIBLE_RANGES, ValueRange, build_value_field
 from topset.personal_bests.models import PersonalBestKind
+from topset.workouts.limits import MAX_METERS, MAX_SECONDS
 
 # A goal for an exercise with no personal best yet starts at 0.
 GOAL_RANGES: Mapping[str, ValueRange] = {
     **PLAUSIBLE_RANGES,
     PersonalBestKind.EST_1RM: ValueRange(0, 1400),
-    PersonalBestKind.MAX_TIME: ValueRange(0, 86_400),
-    PersonalBestKind.MAX_DISTANCE: ValueRange(0, 1_000_000),
+    PersonalBestKind.MAX_TIME: ValueRange(0, MAX_SECONDS),
+    PersonalBestKind.MAX_DISTANCE: ValueRange(0, MAX_METERS),
 }
 
 GoalValue = Annotated[Number, build_value_field(GOAL_RANGES)]

@@ -1,8 +1,7 @@
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from topset.core.errors import FieldError, InvalidInputError
-from topset.exercises.models import Exercise
+from topset.exercises.service import get_exercise_units
 from topset.goals.models import GoalDirection
 from topset.goals.schemas import GOAL_RANGES, GoalInput
 from topset.measurements.ranges import PLAUSIBLE_RANGES
@@ -22,13 +21,13 @@ def check_values(body: GoalInput) -> None:
 
 
 async def check_personal_best_goal(session: AsyncSession, body: GoalInput) -> None:
-    # The shared lock keeps the exercise and its unit unchanged until the goal is committed.
-    exercise = await session.scalar(select(Exercise).filter_by(id=body.exercise_id).with_for_update(read=True))
-    if exercise is None:
+    units = await get_exercise_units(session, [body.exercise_id] if body.exercise_id else [])
+    if not units:
         message = f"exerciseId must identify an exercise when metric is {body.metric}, got {body.exercise_id}"
         raise InvalidInputError(FieldError(field="exerciseId", code="exercise_unknown", message=message))
-    if body.metric != KINDS_BY_UNIT[exercise.unit]:
-        message = f"metric must be {KINDS_BY_UNIT[exercise.unit]} for exercise {exercise.id}, got {body.metric}"
+    [unit] = units.values()
+    if body.metric != KINDS_BY_UNIT[unit]:
+        message = f"metric must be {KINDS_BY_UNIT[unit]} for exercise {body.exercise_id}, got {body.metric}"
         raise InvalidInputError(FieldError(field="metric", code="metric_mismatch", message=message))
     if body.direction is not GoalDirection.UP:
         message = f"direction must be up for a personal best, got {body.direction}"

@@ -21,7 +21,8 @@ from topset.users.models import User
 from topset.workouts.models import WorkoutLog
 from topset.workouts.schemas import WorkoutLogInput, WorkoutLogOutput
 from topset.workouts.service import get_log
-from topset.workouts.sets import build_set_output, delete_sets, insert_sets, validate_sets
+from topset.workouts.sets import build_set_output, delete_sets, insert_sets
+from topset.workouts.validation import validate_entries
 
 
 async def save_log(
@@ -33,7 +34,7 @@ async def save_log(
     now: datetime,
 ) -> SavedWorkoutLogOutput:
     units = await get_exercise_units(session, {entry.exercise_id for entry in body.sets})
-    validate_sets(body.sets, units)
+    validate_entries(body.sets, units, "sets")
 
     incoming = WorkoutLog(**body.model_dump(exclude={"sets"}), id=log_id, member_id=member.id)
     record, is_applied = await save_record(session, member, incoming, now)

@@ -12,7 +12,9 @@ from topset.nutrition_targets.models import NutritionTarget
 from topset.nutrition_targets.schemas import NutritionTargetInput, NutritionTargetOutput, NutritionTargetPage
 from topset.users.models import User
 
-PAGINATOR = Paginator([col(NutritionTarget.valid_from)], TypeAdapter(tuple[date]), page_size=100, is_descending=True)
+TARGET_PAGINATOR = Paginator(
+    [col(NutritionTarget.valid_from)], TypeAdapter(tuple[date]), page_size=100, is_descending=True
+)
 
 
 async def set_target(session: AsyncSession, coach: User, body: NutritionTargetInput) -> NutritionTargetOutput:
@@ -25,6 +27,5 @@ async def set_target(session: AsyncSession, coach: User, body: NutritionTargetIn
 
 async def list_targets(session: AsyncSession, member_id: UUID, cursor: str | None) -> NutritionTargetPage:
     statement = select(NutritionTarget).where(NutritionTarget.member_id == member_id)
-    rows, next_cursor = await PAGINATOR.fetch_page(session, statement, cursor)
-    items = [NutritionTargetOutput.model_validate(row) for row in rows]
-    return NutritionTargetPage(items=items, next_cursor=next_cursor)
+    targets, next_cursor = await TARGET_PAGINATOR.fetch_page(session, statement, cursor)
+    return NutritionTargetPage(items=targets, next_cursor=next_cursor)

@@ -3,14 +3,13 @@ from uuid import UUID
 
 from sqlmodel import Field
 
+from topset.access.records import MemberRecord
 from topset.core.tables import TableModel
 
 
-class OfflineRecord(TableModel):
+class OfflineRecord(MemberRecord):
     """Base of the tables that the phone writes through its queue. The phone generates `id` and `updated_at`."""
 
-    id: UUID = Field(primary_key=True)
-    member_id: UUID = Field(foreign_key="users.id")
     updated_at: datetime
 
 

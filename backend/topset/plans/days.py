@@ -6,40 +6,30 @@ from typing import Any
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from topset.core.errors import FieldError, InvalidInputError
 from topset.exercises.models import Exercise, ExerciseUnit
 from topset.exercises.service import get_exercise_units
 from topset.plans.models import TrainingPlan
 from topset.plans.schemas import PlanDayInput, PlanItemInput, PlanOutput
-from topset.workouts.sets import REQUIRED_FIELDS
+from topset.workouts.validation import REQUIRED_FIELDS, validate_entries
 
 
-def serialize_item(item: PlanItemInput, unit: ExerciseUnit | None, field_path: str) -> dict[str, Any]:
-    """Validate `item` against its exercise's `unit`, and drop the targets of other units."""
-    if unit is None:
-        message = f"exerciseId must identify an exercise, got {item.exercise_id}"
-        raise InvalidInputError(FieldError(field=f"{field_path}.exerciseId", code="not_found", message=message))
-    required_field = REQUIRED_FIELDS[unit]
-    if getattr(item, required_field) is None:
-        message = f"{required_field} is required for an exercise with unit {unit}"
-        raise InvalidInputError(FieldError(field=f"{field_path}.{required_field}", code="missing", message=message))
+def serialize_item(item: PlanItemInput, unit: ExerciseUnit) -> dict[str, Any]:
+    """Drop the targets that do not apply to `unit`."""
     optional_fields = {"load"} if unit is ExerciseUnit.KG_REPS else set()
-    return item.model_dump(mode="json", include={"exercise_id", "sets", required_field, *optional_fields})
+    return item.model_dump(mode="json", include={"exercise_id", "sets", REQUIRED_FIELDS[unit], *optional_fields})
 
 
 async def replace_days(session: AsyncSession, plan: TrainingPlan, days: Sequence[PlanDayInput]) -> None:
     units = await get_exercise_units(session, {item.exercise_id for day in days for item in day.items})
     next_day_index = max([plan.next_day_index, *(day.day_index + 1 for day in days if day.day_index is not None)])
     serialized_days = []
-    for position, day in enumerate(days):
+    for list_index, day in enumerate(days):
         day_index = day.day_index
         if day_index is None:
             day_index = next_day_index
             next_day_index += 1
-        items = [
-            serialize_item(item, units.get(item.exercise_id), f"days.{position}.items.{item_index}")
-            for item_index, item in enumerate(day.items)
-        ]
+        validate_entries(day.items, units, f"days.{list_index}.items")
+        items = [serialize_item(item, units[item.exercise_id]) for item in day.items]
         serialized_days.append({"day_index": day_index, "title": day.title, "items": items})
     plan.days = serialized_days
     plan.next_day_index = next_day_index

@@ -4,10 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, File, Path
 
 from topset.access.dependencies import CurrentUser
-from topset.core.dependencies import AppSettings, CurrentTime, RequestSession
+from topset.core.dependencies import AppSettings, RequestSession
 from topset.images.routing import ImageUploadRoute
 from topset.images.schemas import ImageInput, ImageSize
 from topset.images.service import JpegResponse, build_image_response
+from topset.memberships.dependencies import ClubToday
 from topset.profile import avatars, service
 from topset.profile.schemas import ProfileInput, ProfileOutput
 
@@ -21,9 +22,9 @@ async def get_profile(session: RequestSession, user: CurrentUser, settings: AppS
 
 @router.patch("/me")
 async def update_profile(
-    session: RequestSession, user: CurrentUser, settings: AppSettings, now: CurrentTime, body: ProfileInput
+    session: RequestSession, user: CurrentUser, settings: AppSettings, today: ClubToday, body: ProfileInput
 ) -> ProfileOutput:
-    service.update_profile(user, body, now.astimezone(settings.club_time_zone).date())
+    service.update_profile(user, body, today)
     return await service.get_profile(session, user, settings)
 
 

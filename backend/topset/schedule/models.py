@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlmodel import Field, Index, text
 
-from topset.core.tables import TableModel, build_enum_column
+from topset.access.records import MemberRecord
+from topset.core.tables import build_enum_column
 
 MISSED_DELAY = timedelta(hours=24)
 
@@ -16,15 +17,13 @@ class ScheduleStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
-class ScheduledWorkout(TableModel, table=True):
+class ScheduledWorkout(MemberRecord, table=True):
     __tablename__ = "scheduled_workouts"
     __table_args__ = (
         Index("ix_scheduled_workouts_by_time", "member_id", "starts_at", "id"),
         Index("ix_scheduled_workouts_planned", "starts_at", postgresql_where=text("status = 'planned'")),
     )
 
-    id: UUID = Field(default_factory=uuid4, primary_key=True)
-    member_id: UUID = Field(foreign_key="users.id")
     plan_id: UUID | None = Field(default=None, foreign_key="training_plans.id", ondelete="SET NULL", index=True)
     day_index: int | None = None
     title: str

@@ -4,10 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from topset.access.dependencies import CurrentMember, CurrentUser, RequestedMember
+from topset.access.records import get_member_record
 from topset.core.dependencies import CurrentTime, RequestSession
 from topset.core.fields import Timestamp
 from topset.core.pagination import Cursor
 from topset.schedule import service
+from topset.schedule.models import ScheduledWorkout
 from topset.schedule.reminders import Reminders
 from topset.schedule.schemas import (
     ScheduleBatchInput,
@@ -51,7 +53,7 @@ async def create_scheduled_workouts(
 
 @router.get("/schedule/{id}")
 async def get_scheduled_workout(session: RequestSession, user: CurrentUser, id: UUID) -> ScheduledWorkoutOutput:
-    return ScheduledWorkoutOutput.model_validate(await service.get_workout(session, user, id))
+    return ScheduledWorkoutOutput.model_validate(await get_member_record(session, user, ScheduledWorkout, id))
 
 
 @router.patch("/schedule/{id}")
@@ -64,7 +66,7 @@ async def update_scheduled_workout(
     now: CurrentTime,
 ) -> ScheduledWorkoutOutput:
     """Replaces the reminder. A workout that is done returns 409."""
-    workout = await service.get_workout(session, member, id, for_update=True)
+    workout = await get_member_record(session, member, ScheduledWorkout, id, for_update=True)
     return await service.update_workout(session, reminders, workout, body, now)
 
 
@@ -72,4 +74,5 @@ async def update_scheduled_workout(
 async def delete_scheduled_workout(
     session: RequestSession, reminders: Reminders, member: CurrentMember, id: UUID
 ) -> None:
-    await service.delete_workout(session, reminders, await service.get_workout(session, member, id, for_update=True))
+    workout = await get_member_record(session, member, ScheduledWorkout, id, for_update=True)
+    await service.delete_workout(session, reminders, workout)

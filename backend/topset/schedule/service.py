@@ -5,8 +5,7 @@ from pydantic import TypeAdapter
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from topset.access.service import require_member_access
-from topset.core.errors import ApiError, NotFoundError
+from topset.core.errors import ApiError
 from topset.core.fields import Timestamp
 from topset.core.pagination import Paginator
 from topset.plans.assignments import require_assigned_day
@@ -35,16 +34,6 @@ async def list_workouts(
         statement = statement.where(ScheduledWorkout.starts_at < end)
     workouts, next_cursor = await SCHEDULE_PAGINATOR.fetch_page(session, statement, cursor)
     return SchedulePage(items=workouts, next_cursor=next_cursor)
-
-
-async def get_workout(
-    session: AsyncSession, user: User, workout_id: UUID, *, for_update: bool = False
-) -> ScheduledWorkout:
-    workout = await session.get(ScheduledWorkout, workout_id, with_for_update=for_update)
-    if workout is None:
-        raise NotFoundError(f"Scheduled workout {workout_id} does not exist")
-    await require_member_access(session, user, workout.member_id)
-    return workout
 
 
 async def create_workout(

@@ -5,8 +5,7 @@ from pydantic import TypeAdapter
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from topset.access.service import require_member_access
-from topset.core.errors import NotFoundError
+from topset.access.records import get_member_record
 from topset.core.fields import Timestamp
 from topset.core.pagination import Paginator
 from topset.users.models import User
@@ -29,10 +28,7 @@ async def list_logs(session: AsyncSession, member_id: UUID, cursor: str | None) 
 
 
 async def get_log(session: AsyncSession, user: User, log_id: UUID) -> WorkoutLogOutput:
-    log = await session.get(WorkoutLog, log_id)
-    if log is None:
-        raise NotFoundError(f"Workout log {log_id} does not exist")
-    await require_member_access(session, user, log.member_id)
+    log = await get_member_record(session, user, WorkoutLog, log_id)
     [output] = await _attach_sets(session, [log])
     return output
 

@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -7,13 +7,10 @@ from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from topset.core.bulk_reads import fetch_as_schemas
-from topset.core.errors import FieldError, InvalidInputError
 from topset.exercises.models import ExerciseUnit
 from topset.workouts.models import SetEntry
 from topset.workouts.schemas import SetInput, SetOutput, WorkoutLogOutput
 from topset.workouts.scoring import compute_set_score, convert_score_to_value
-
-REQUIRED_FIELDS = {ExerciseUnit.KG_REPS: "reps", ExerciseUnit.TIME_S: "seconds", ExerciseUnit.DISTANCE_M: "meters"}
 
 
 class StoredSet(SetOutput):
@@ -21,20 +18,6 @@ class StoredSet(SetOutput):
 
 
 STORED_SET_LIST_TYPE = TypeAdapter(list[StoredSet])
-
-
-def validate_sets(sets: Sequence[SetInput], units: Mapping[UUID, ExerciseUnit]) -> None:
-    errors = []
-    for index, entry in enumerate(sets):
-        unit = units.get(entry.exercise_id)
-        if unit is None:
-            message = f"exerciseId must identify an exercise, got {entry.exercise_id}"
-            errors.append(FieldError(field=f"sets.{index}.exerciseId", code="not_found", message=message))
-        elif getattr(entry, REQUIRED_FIELDS[unit]) is None:
-            message = f"{REQUIRED_FIELDS[unit]} is required for an exercise with unit {unit}"
-            errors.append(FieldError(field=f"sets.{index}.{REQUIRED_FIELDS[unit]}", code="missing", message=message))
-    if errors:
-        raise InvalidInputError(*errors)
 
 
 def build_set_output(entry: SetInput, unit: ExerciseUnit) -> SetOutput:
