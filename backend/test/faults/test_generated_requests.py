@@ -16,6 +16,8 @@ EXAMPLE_COUNT_PER_MODE = 8
 # Building the document opens neither the database nor the media directory.
 DOCUMENT = create_test_app("postgresql://", ".").openapi()
 SCHEMA = schemathesis.openapi.from_dict(DOCUMENT)
+# Otherwise many invalid requests only omit the token, which the access matrix already tests.
+SCHEMA.config.generation.update(with_security_parameters=False)
 DOCUMENTED_CASES = [case for case in list_access_cases() if case.path in DOCUMENT["paths"]]
 
 
