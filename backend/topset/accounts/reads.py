@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlalchemy.orm import Bundle
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -25,6 +25,14 @@ MEMBERSHIP_COLUMNS: Bundle[Any] = Bundle(
     col(Membership.end_date),
     col(Membership.status),
 )
+SUMMARY_STATEMENT = (
+    select(USER_COLUMNS, MEMBERSHIP_COLUMNS, col(User.password_hash).is_(None), PasswordCode)
+    .select_from(User)
+    .outerjoin(Membership)
+    .outerjoin(PasswordCode)
+    .where(col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+    .order_by(col(User.search_text), col(User.id))
+)
 
 
 def build_invitation(code: PasswordCode | None, now: datetime) -> InvitationOutput:
@@ -38,18 +46,11 @@ async def summarize_accounts(
     session: AsyncSession, user_ids: Sequence[UUID], now: datetime
 ) -> list[AccountSummaryOutput]:
     """Return the accounts of `user_ids`, ordered by name."""
-    rows = await session.exec(
-        select(USER_COLUMNS, MEMBERSHIP_COLUMNS, col(User.password_hash).is_(None), PasswordCode)
-        .select_from(User)
-        .outerjoin(Membership)
-        .outerjoin(PasswordCode)
-        .where(col(User.id) == any_(literal(user_ids, ARRAY(Uuid))))
-        .order_by(col(User.search_text), col(User.id))
-    )
+    rows = await session.exec(SUMMARY_STATEMENT, params={"user_ids": user_ids})
     return [
         AccountSummaryOutput(
             **user._asdict(),
-            membership=membership if membership.status else None,
+            membership=membership._asdict() if membership.status else None,
             invitation=build_invitation(code, now) if is_pending else None,
         )
         for user, membership, is_pending, code in rows
