@@ -1,0 +1,1 @@
+-- This revision adds no table or column.
