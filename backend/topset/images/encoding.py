@@ -45,8 +45,11 @@ def decode_image(file: BinaryIO) -> Image.Image:
             if source.width * source.height > MAX_INPUT_PIXELS:
                 raise Image.DecompressionBombError
             source.draft(None, (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-            image = source.convert("RGBA")
-        image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+            # Scaling an opaque image before its conversion avoids two copies at full size.
+            is_opaque_rgb = source.mode == "RGB" and not source.has_transparency_data
+            image = source if is_opaque_rgb else source.convert("RGBA")
+            image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+            image = image.convert("RGBA")
         transposition = TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
         return image if transposition is None else image.transpose(transposition)
     except Image.DecompressionBombError as error:

@@ -20,7 +20,7 @@ from topset.images.encoding import encode_image
 from topset.images.schemas import ImageSize
 
 # The worker count bounds how many decoded images are in memory at once.
-ENCODING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image-encoding")
+ENCODING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-encoding")
 
 
 class JpegResponse(Response):

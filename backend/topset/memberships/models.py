@@ -3,6 +3,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import Index
 from sqlmodel import Field
 
 from topset.core.tables import TableModel, build_enum_column
@@ -23,6 +24,7 @@ def generate_pass_code() -> str:
 
 class Membership(TableModel, table=True):
     __tablename__ = "memberships"
+    __table_args__ = (Index("ix_memberships_validity", "member_id", postgresql_include=["status", "end_date"]),)
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     member_id: UUID = Field(foreign_key="users.id", unique=True)
