@@ -67,7 +67,8 @@ REFUSALS = {
     "empty": (lambda: b"", (422, "image_invalid")),
     "truncated": (lambda: encode_test_image(Image.effect_noise((200, 200), 50))[:2000], (422, "image_invalid")),
     "unsupported format": (lambda: encode_test_image(image_format="TIFF"), (422, "image_invalid")),
-    "pixel limit": (lambda: encode_test_image(Image.new("1", (5001, 5000)), "PNG"), (422, "image_too_many_pixels")),
+    "JPEG pixels": (lambda: encode_test_image(Image.new("L", (5001, 5000)), "JPEG"), (422, "image_too_many_pixels")),
+    "PNG pixels": (lambda: encode_test_image(Image.new("1", (2049, 2048)), "PNG"), (422, "image_too_many_pixels")),
     "byte limit": (lambda: bytes(MAX_UPLOAD_BYTES + 1), (413, "payload_too_large")),
 }
 

@@ -6,13 +6,17 @@ from io import BytesIO
 from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageCms
+from PIL.JpegImagePlugin import JpegImageFile
 
 from topset.images.errors import InvalidImageError, TooManyPixelsError
 
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_INPUT_PIXELS = 25_000_000
 MAX_OUTPUT_BYTES = 2_000_000
 MAX_EDGE_PIXELS = 2048
+MAX_JPEG_PIXELS = 25_000_000
+# Only JPEG decodes at a reduced scale, so the other formats need a lower limit to bound memory.
+MAX_UNSCALED_PIXELS = MAX_EDGE_PIXELS**2
+MIN_REDUCED_EDGE_PIXELS = 1440
 THUMBNAIL_EDGE_PIXELS = 480
 INITIAL_JPEG_QUALITY = 85
 JPEG_QUALITY_STEP = 15
@@ -42,9 +46,11 @@ def decode_image(file: BinaryIO) -> Image.Image:
     try:
         with Image.open(file, formats=INPUT_FORMATS) as source:
             # Only the header has been read at this point.
-            if source.width * source.height > MAX_INPUT_PIXELS:
+            max_pixels = MAX_JPEG_PIXELS if isinstance(source, JpegImageFile) else MAX_UNSCALED_PIXELS
+            if source.width * source.height > max_pixels:
                 raise Image.DecompressionBombError
-            source.draft(None, (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+            is_landscape = source.width > source.height
+            source.draft(None, (MIN_REDUCED_EDGE_PIXELS, 1) if is_landscape else (1, MIN_REDUCED_EDGE_PIXELS))
             # Scaling an opaque image before its conversion avoids two copies at full size.
             is_opaque_rgb = source.mode == "RGB" and not source.has_transparency_data
             image = source if is_opaque_rgb else source.convert("RGBA")
@@ -53,7 +59,8 @@ def decode_image(file: BinaryIO) -> Image.Image:
         transposition = TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
         return image if transposition is None else image.transpose(transposition)
     except Image.DecompressionBombError as error:
-        raise TooManyPixelsError(f"file must have at most {MAX_INPUT_PIXELS} pixels") from error
+        message = f"file must have at most {MAX_JPEG_PIXELS} pixels as JPEG, or {MAX_UNSCALED_PIXELS} otherwise"
+        raise TooManyPixelsError(message) from error
     except Exception as error:
         # Pillow's decoders report damaged data with many unrelated exception classes.
         raise InvalidImageError(f"file must be a complete image in one of {', '.join(INPUT_FORMATS)}") from error

@@ -4,7 +4,7 @@ from fastapi import UploadFile
 from pydantic import Field
 
 from topset.core.schemas import Schema
-from topset.images.encoding import INPUT_FORMATS, MAX_INPUT_PIXELS
+from topset.images.encoding import MAX_JPEG_PIXELS, MAX_UNSCALED_PIXELS
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 
@@ -18,6 +18,6 @@ class ImageInput(Schema):
     """A multipart body. Subclass it to add fields."""
 
     file: UploadFile = Field(
-        description=f"{', '.join(INPUT_FORMATS)}; at most {MAX_INPUT_PIXELS} pixels",
+        description=f"JPEG of at most {MAX_JPEG_PIXELS} pixels, or PNG or WebP of at most {MAX_UNSCALED_PIXELS}",
         json_schema_extra={"maxLength": MAX_UPLOAD_BYTES},
     )
