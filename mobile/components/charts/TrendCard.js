@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import {
   CHART_RANGES,
   chooseInitialRange,
+  downsamplePoints,
   filterPointsByRange,
 } from '../../src/domain/chartRanges';
 import { formatFullDate } from '../../src/utils/dates';
@@ -33,13 +34,14 @@ const TrendCard = ({ subject, points, formatValue, formatAxisValue, renderHeader
     () => filterPointsByRange(points, range, moment()),
     [points, range],
   );
+  const drawnPoints = useMemo(() => downsamplePoints(visiblePoints), [visiblePoints]);
 
   return (
     <SurfaceCard>
       {renderHeader({ scrubbedPoint, visiblePoints, range })}
       {visiblePoints.length > 0 ? (
         <TrendChart
-          points={visiblePoints}
+          points={drawnPoints}
           summary={summarizePoints(subject, visiblePoints, formatValue)}
           formatAxisValue={formatAxisValue}
           onScrub={setScrubbedPoint}

@@ -9,6 +9,7 @@ export const CHART_RANGES = [
 ];
 
 const MIN_VALUE_SPAN = 4;
+const BUCKET_COUNT = 100;
 
 export const filterPointsByRange = (points, { monthCount }, now) => {
   if (monthCount === null) {
@@ -30,4 +31,20 @@ export const fitValueDomain = values => {
   const max = Math.max(...values);
   const padding = Math.max(MIN_VALUE_SPAN - (max - min), 0) / 2;
   return { min: Math.max(min - padding, 0), max: max + padding, nice: true };
+};
+
+/**
+ * Thins a series that has more points than a phone can draw or scrub. It keeps both ends, every
+ * record, and the lowest and highest point of each bucket.
+ */
+export const downsamplePoints = points => {
+  const bucketSize = Math.ceil(points.length / BUCKET_COUNT);
+  const keptPoints = new Set([points[0], points.at(-1)]);
+  for (let start = 0; start < points.length; start += bucketSize) {
+    const bucket = points
+      .slice(start, start + bucketSize)
+      .sort((left, right) => left.value - right.value);
+    keptPoints.add(bucket[0]).add(bucket.at(-1));
+  }
+  return points.filter(point => point.isRecord || keptPoints.has(point));
 };
