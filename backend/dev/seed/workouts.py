@@ -52,8 +52,8 @@ def generate_logs(
             sets = []
             for exercise_index, progression in enumerate(progressions):
                 exercise = exercises[progression.exercise_name]
-                # Exercises peak in different weeks, so that personal bests have different dates.
-                peak_week_index = max(last_week_index - (exercise_index + day_index) % 4, 1)
+                # Each day's barbell lift peaks last, and each later exercise one week earlier.
+                peak_week_index = max(last_week_index - exercise_index, 1)
                 gain = interpolate_gain(min(week_index / peak_week_index, 1))
                 set_values = generate_sets(progression, exercise.unit, gain, history.strength_factor, random)
                 sets += [(exercise, values) for values in set_values]
