@@ -42,11 +42,8 @@ const prepareScene = async ({ link, setUp, prepare }, page, tools) => {
   }
 };
 
-/**
- * Prepares `scene` once and returns its errors and one PNG for each of `variants`.
- * A scene that fails is captured in the state that it reached.
- */
-export const captureScene = async (environment, scene, variants) => {
+/** Prepares `scene` once, at the size of the first of `variants`. */
+const captureVariants = async (environment, scene, variants) => {
   const { login } = scene;
   if (login) {
     storageStatePromisesByLogin[login] ??= createStorageState(environment, login);
@@ -54,6 +51,7 @@ export const captureScene = async (environment, scene, variants) => {
   const { page, tools, errors } = await environment.openPhone(
     await storageStatePromisesByLogin[login],
   );
+  await tools.setPhoneSize(variants[0].size);
   await prepareScene(scene, page, tools).catch(error => errors.push(error.stack));
 
   const images = [];
@@ -68,4 +66,20 @@ export const captureScene = async (environment, scene, variants) => {
   }
   await page.close();
   return { images, errors };
+};
+
+/**
+ * Returns the errors of `scene` and one PNG for each of `variants`.
+ * A scene that fails is captured in the state that it reached.
+ */
+export const captureScene = async (environment, scene, variants) => {
+  const variantGroups = scene.isSizeDependent ? variants.map(variant => [variant]) : [variants];
+  const captures = [];
+  for (const variantGroup of variantGroups) {
+    captures.push(await captureVariants(environment, scene, variantGroup));
+  }
+  return {
+    images: captures.flatMap(capture => capture.images),
+    errors: captures.flatMap(capture => capture.errors),
+  };
 };

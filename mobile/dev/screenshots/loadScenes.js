@@ -10,6 +10,7 @@ const SCENES_URL = new URL('./scenes/', import.meta.url);
  * @property {string} name File name and caption.
  * @property {string} [login] Key in backend/dev/logins.json. Without it the app is signed out.
  * @property {string | ((tools: object) => Promise<string>)} [link] Deep link that opens the app.
+ * @property {boolean} [isSizeDependent] The state does not survive a resize of the window.
  * @property {(tools: object) => Promise<void>} [setUp] Runs before the app launches.
  * @property {(page: import('playwright-core').Page, tools: object) => Promise<void>} [prepare]
  *   Brings the launched app into the state to capture.

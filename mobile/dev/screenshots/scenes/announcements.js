@@ -1,10 +1,14 @@
 import { PERMISSION_KEY } from '../../adapters/notifications.js';
+import { pressButton } from '../pageActions.js';
+import {
+  buildRequestScenes,
+  buildStateScenes,
+  EMPTY_PAGE,
+  groupScenes,
+  UNKNOWN_ID,
+} from '../sceneBuilders.js';
 
 const LINK = 'topset://announcements';
-const MISSING_LINK = `${LINK}/00000000-0000-4000-8000-000000000000`;
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 const relaunchWithPermission = status => async (page, tools) => {
   await page.evaluate(entry => localStorage.setItem(...entry), [PERMISSION_KEY, status]);
@@ -14,8 +18,7 @@ const relaunchWithPermission = status => async (page, tools) => {
 const buildListScenes = path => [
   { name: 'list' },
   { name: 'empty', setUp: tools => tools.answerRequests(path, EMPTY_PAGE) },
-  { name: 'loading', setUp: tools => tools.stallRequests(path) },
-  { name: 'error', setUp: tools => tools.failRequests(path) },
+  ...buildStateScenes(path),
 ];
 
 const memberScenes = [
@@ -30,7 +33,7 @@ const memberScenes = [
       await pressButton(page, /Lost property/);
     },
   },
-  { name: 'withdrawn', link: MISSING_LINK },
+  { name: 'withdrawn', link: `${LINK}/${UNKNOWN_ID}` },
 ];
 
 const staffScenes = [
@@ -53,7 +56,12 @@ const staffScenes = [
   },
 ];
 
-const assignLogin = (login, scenes) =>
-  scenes.map(scene => ({ login, link: LINK, ...scene, name: `${login}-${scene.name}` }));
-
-export default [...assignLogin('member', memberScenes), ...assignLogin('staff', staffScenes)];
+export default [
+  ...groupScenes('member', { login: 'member', link: LINK }, memberScenes),
+  ...groupScenes(
+    'detail',
+    { login: 'member', link: `${LINK}/${UNKNOWN_ID}` },
+    buildRequestScenes('/announcements'),
+  ),
+  ...groupScenes('staff', { login: 'staff', link: LINK }, staffScenes),
+];

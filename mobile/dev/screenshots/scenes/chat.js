@@ -1,10 +1,17 @@
 import { chooseLibraryImage } from '../imageActions.js';
 import { fillField, pressButton } from '../pageActions.js';
 import { LONG_NAME } from '../profileOverrides.js';
+import {
+  buildClientLink,
+  buildRequestScenes,
+  buildStateScenes,
+  EMPTY_PAGE,
+  groupScenes,
+  UNKNOWN_ID,
+} from '../sceneBuilders.js';
 
 const THREAD_LIST = /^\/threads(\?|$)/;
 const HISTORY = /\/messages/;
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 const buildPage = items => ({ items, nextCursor: null });
 
@@ -64,7 +71,7 @@ const memberScenes = [
         { ...thread, isOpen: false },
         { ...thread, id: UNKNOWN_ID, lastMessage: null, peer: { id: UNKNOWN_ID, name: LONG_NAME } },
       ])(tools);
-      await tools.answerRequests(HISTORY, buildPage([]));
+      await tools.answerRequests(HISTORY, EMPTY_PAGE);
     },
   },
   { name: 'no-coach', login: 'newMember', setUp: undefined },
@@ -74,8 +81,7 @@ const memberScenes = [
     setUp: serveClosedThread,
     prepare: page => pressButton(page, /^Jonas Lind/),
   },
-  { name: 'loading', setUp: tools => tools.stallRequests(HISTORY) },
-  { name: 'error', setUp: tools => tools.failRequests(HISTORY) },
+  ...buildRequestScenes(HISTORY),
 ].map(scene => ({
   login: 'member',
   link: 'topset://chat',
@@ -84,11 +90,12 @@ const memberScenes = [
 }));
 
 const coachScenes = [
-  { name: 'coach-list' },
-  { name: 'coach-empty', setUp: tools => tools.answerRequests(THREAD_LIST, buildPage([])) },
-  { name: 'coach-loading', setUp: tools => tools.stallRequests(THREAD_LIST) },
+  { name: 'list' },
+  { name: 'empty', setUp: tools => tools.answerRequests(THREAD_LIST, EMPTY_PAGE) },
+  ...buildStateScenes(THREAD_LIST),
+  { name: 'thread', link: buildClientLink('/chat'), setUp: serveConversation('coach') },
   {
-    name: 'coach-rejected-message',
+    name: 'rejected-message',
     setUp: serveConversation('coach', thread => [{ ...thread, id: UNKNOWN_ID }]),
     prepare: async page => {
       await pressButton(page, /^Maya Okafor/);
@@ -96,7 +103,10 @@ const coachScenes = [
       await page.getByText('Edit text').waitFor();
     },
   },
-  { name: 'coach-no-access', link: `topset://clients/${UNKNOWN_ID}/chat` },
-].map(scene => ({ login: 'coach', link: 'topset://chats', ...scene }));
+  { name: 'no-access', link: `topset://clients/${UNKNOWN_ID}/chat` },
+];
 
-export default [...memberScenes, ...coachScenes];
+export default [
+  ...memberScenes,
+  ...groupScenes('coach', { login: 'coach', link: 'topset://chats' }, coachScenes),
+];

@@ -1,11 +1,6 @@
 import { pressButton } from '../pageActions.js';
-
-const LONG_NAME = 'Alexandra Wilhelmina Papadopoulou-Whitfield de la Torre Vega';
-
-const buildClientLink =
-  (suffix = '', login = 'member') =>
-  async tools =>
-    `topset://clients/${(await tools.callApi(login, 'GET', '/me')).id}${suffix}`;
+import { LONG_NAME } from '../profileOverrides.js';
+import { buildClientLink, buildStateScenes, EMPTY_PAGE, groupScenes } from '../sceneBuilders.js';
 
 const answerWithLongName = async tools => {
   const [first] = (await tools.callApi('coach', 'GET', '/clients')).items;
@@ -14,11 +9,18 @@ const answerWithLongName = async tools => {
   await tools.answerRequests('/clients/', client);
 };
 
+const openInactiveClient = page => page.getByText('No plan').first().click();
+
+const openInactiveClientView = title => async page => {
+  await openInactiveClient(page);
+  await page.getByText(title, { exact: true }).click();
+};
+
 const scenes = [
   { name: 'list' },
   { name: 'overview', link: buildClientLink() },
   { name: 'assign', link: buildClientLink(), prepare: page => pressButton(page, 'Assign a plan') },
-  { name: 'no-plan', prepare: page => page.getByText('No plan').first().click() },
+  { name: 'no-plan', prepare: openInactiveClient },
   { name: 'no-access', link: buildClientLink('', 'newMember') },
   { name: 'workouts', link: buildClientLink('/workouts') },
   { name: 'bests', link: buildClientLink('/bests') },
@@ -32,11 +34,12 @@ const scenes = [
   { name: 'no-match', prepare: page => page.getByRole('searchbox').fill('quentin') },
   {
     name: 'empty',
-    setUp: tools => tools.answerRequests('/clients', { items: [], nextCursor: null }),
+    setUp: tools => tools.answerRequests('/clients', EMPTY_PAGE),
   },
-  { name: 'loading', setUp: tools => tools.stallRequests('/clients') },
-  { name: 'error', setUp: tools => tools.failRequests('/clients') },
-  { name: 'offline', prepare: (page, tools) => tools.goOffline() },
+  ...buildStateScenes('/clients'),
+  ...groupScenes('overview', { link: buildClientLink() }, buildStateScenes('/clients')),
+  { name: 'workouts-empty', prepare: openInactiveClientView('Workouts') },
+  { name: 'bests-empty', prepare: openInactiveClientView('Personal bests') },
 ];
 
 export default scenes.map(scene => ({ login: 'coach', ...scene }));

@@ -1,4 +1,5 @@
 import { scrollToTop } from '../pageActions.js';
+import { buildStateScenes } from '../sceneBuilders.js';
 
 const buildLink = (provider, fields) => ({
   provider,
@@ -64,7 +65,5 @@ export default [
     link: 'topset://account',
     prepare: page => scrollToTop(page.getByText('Connections')),
   },
-  { name: 'loading', setUp: tools => tools.stallRequests('/devices') },
-  { name: 'error', setUp: tools => tools.failRequests('/devices') },
-  { name: 'offline', prepare: (page, tools) => tools.goOffline() },
+  ...buildStateScenes('/devices'),
 ].map(scene => ({ login: 'member', link: 'topset://connections', ...scene }));

@@ -1,3 +1,5 @@
+import { buildStateScenes, groupScenes } from '../sceneBuilders.js';
+
 const DAY_MS = 86_400_000;
 
 const buildPoint = (index, pointCount) => {
@@ -15,7 +17,7 @@ const buildPoint = (index, pointCount) => {
   };
 };
 
-const linkToDeadlift = async tools => {
+const buildDeadliftLink = async tools => {
   const { items } = await tools.callApi('member', 'GET', '/exercises');
   return `topset://exercises/${items.find(exercise => exercise.name === 'Deadlift').id}`;
 };
@@ -24,7 +26,7 @@ const linkToDeadlift = async tools => {
 const createScene = (name, pointCount) => ({
   name,
   login: 'member',
-  link: linkToDeadlift,
+  link: buildDeadliftLink,
   setUp: tools =>
     tools.answerRequests(/^\/exercise-series\/./, {
       revision: name,
@@ -37,4 +39,9 @@ export default [
   createScene('no-points', 0),
   createScene('one-point', 1),
   createScene('ten-years', 900),
+  ...groupScenes(
+    'history',
+    { login: 'member', link: buildDeadliftLink },
+    buildStateScenes('/exercise-series'),
+  ),
 ];

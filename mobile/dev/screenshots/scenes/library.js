@@ -1,4 +1,5 @@
 import { fillField, pressButton, selectSegment } from '../pageActions.js';
+import { buildStateScenes, groupScenes } from '../sceneBuilders.js';
 
 const EXERCISES_LINK = 'topset://library/exercises';
 
@@ -35,8 +36,8 @@ const scenes = [
     },
   },
   { name: 'empty', login: 'otherCoach' },
-  { name: 'loading', setUp: tools => tools.stallRequests('/plans') },
-  { name: 'error', setUp: tools => tools.failRequests('/plans') },
+  ...buildStateScenes('/plans'),
+  ...groupScenes('exercises', { link: EXERCISES_LINK }, buildStateScenes('/exercises')),
 ];
 
 export default scenes.map(scene => ({ login: 'coach', link: 'topset://library', ...scene }));

@@ -1,5 +1,8 @@
 import { fillField, pressButton } from '../pageActions.js';
 
+const PLANS_LINK = 'topset://train/plans';
+const ELAPSED_TIME_MS = 18 * 60_000;
+
 const addExercise = async (page, name) => {
   await pressButton(page, 'Add exercise');
   await page.getByRole('searchbox').last().fill(name);
@@ -13,11 +16,24 @@ const startWorkout = async (page, exerciseNames = []) => {
   }
 };
 
+const startPlanDay = async page => {
+  await page.getByText('Push day').click();
+  await pressButton(page, 'Start Push day');
+  await page.getByText('Coach’s target').first().waitFor();
+};
+
+const advanceClock = (page, durationMs) =>
+  page.evaluate(offsetMs => {
+    const getSystemTime = Date.now;
+    Date.now = () => getSystemTime() + offsetMs;
+  }, durationMs);
+
 const completeSet = (page, setName) =>
   page.getByRole('checkbox', { name: `Complete ${setName}` }).click();
 
 const beatBenchPressBest = async page => {
-  await startWorkout(page, ['Bench press', 'Overhead press']);
+  await startPlanDay(page);
+  await advanceClock(page, ELAPSED_TIME_MS);
   await completeSet(page, 'Bench press set 1');
   await fillField(page, 'Bench press set 2 weight', '105');
   await fillField(page, 'Bench press set 2 reps', '5');
@@ -26,9 +42,11 @@ const beatBenchPressBest = async page => {
 };
 
 const scenes = [
-  { name: 'new-best', prepare: beatBenchPressBest },
+  { name: 'plan-day', link: PLANS_LINK, prepare: startPlanDay },
+  { name: 'new-best', link: PLANS_LINK, prepare: beatBenchPressBest },
   {
     name: 'summary',
+    link: PLANS_LINK,
     // The log stays queued, so that other scenes keep the seeded personal best.
     setUp: tools => tools.stallRequests(/^\/logs\/./),
     prepare: async (page, tools) => {
@@ -72,6 +90,7 @@ const scenes = [
   },
   {
     name: 'minimized',
+    link: PLANS_LINK,
     prepare: async page => {
       await beatBenchPressBest(page);
       await pressButton(page, 'Minimize workout');

@@ -1,8 +1,7 @@
 import { fillField, pressButton } from '../pageActions.js';
+import { buildClientLink, buildStateScenes, EMPTY_PAGE, groupScenes } from '../sceneBuilders.js';
 
-const HOME_LINK = 'topset://home';
 const NUTRITION_PATHS = /^\/(foods|nutrition-targets)/;
-const EMPTY_PAGE = { items: [], nextCursor: null };
 const LARGE_MEAL = {
   Food: 'Slow-cooked lamb shoulder with flatbread and tahini dressing',
   Portion: '850',
@@ -38,19 +37,15 @@ const swipeFirstEntry = async page => {
     .hover();
 };
 
-const buildClientLink = async tools =>
-  `topset://clients/${(await tools.callApi('member', 'GET', '/me')).id}/nutrition`;
-
 const stateScenes = [
   { name: 'filled' },
   { name: 'empty', setUp: tools => tools.answerRequests(NUTRITION_PATHS, EMPTY_PAGE) },
-  { name: 'loading', setUp: tools => tools.stallRequests(NUTRITION_PATHS) },
-  { name: 'error', setUp: tools => tools.failRequests(NUTRITION_PATHS) },
+  ...buildStateScenes(NUTRITION_PATHS),
 ];
 
 const diaryScenes = [
   ...stateScenes,
-  { name: 'swiped', prepare: swipeFirstEntry },
+  { name: 'swiped', isSizeDependent: true, prepare: swipeFirstEntry },
   {
     name: 'offline-over-target',
     prepare: async (page, tools) => {
@@ -80,7 +75,7 @@ const diaryScenes = [
 ];
 
 const coachScenes = [
-  ...stateScenes.slice(0, 2),
+  ...stateScenes,
   { name: 'no-access', login: 'otherCoach' },
   { name: 'targets', prepare: page => pressButton(page, 'Change targets') },
   {
@@ -93,11 +88,7 @@ const coachScenes = [
   },
 ];
 
-const groupScenes = (prefix, defaults, scenes) =>
-  scenes.map(scene => ({ ...defaults, ...scene, name: `${prefix}-${scene.name}` }));
-
 export default [
   ...groupScenes('diary', { login: 'member', link: 'topset://nutrition' }, diaryScenes),
-  ...groupScenes('home', { login: 'member', link: HOME_LINK }, stateScenes),
-  ...groupScenes('coach', { login: 'coach', link: buildClientLink }, coachScenes),
+  ...groupScenes('coach', { login: 'coach', link: buildClientLink('/nutrition') }, coachScenes),
 ];

@@ -1,4 +1,5 @@
 import { scrollToTop, selectSegment } from '../pageActions.js';
+import { buildStateScenes } from '../sceneBuilders.js';
 
 const openExercise = async (page, name) => {
   await page.getByRole('searchbox').fill(name);
@@ -31,9 +32,7 @@ const scenes = [
   { name: 'bodyweight', prepare: page => openExercise(page, 'Pull-up') },
   { name: 'no-match', prepare: page => page.getByRole('searchbox').fill('zercher') },
   { name: 'empty', login: 'newMember' },
-  { name: 'loading', setUp: tools => tools.stallRequests('/exercise-series') },
-  { name: 'error', setUp: tools => tools.failRequests('/exercise-series') },
-  { name: 'offline', prepare: (page, tools) => tools.goOffline() },
+  ...buildStateScenes('/exercise-series'),
 ];
 
 export default scenes.map(scene => ({ login: 'member', link: 'topset://train/bests', ...scene }));

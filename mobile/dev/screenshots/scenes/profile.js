@@ -1,6 +1,7 @@
 import { chooseLibraryImage, denyCamera } from '../imageActions.js';
 import { fillField, pressButton, scrollToTop } from '../pageActions.js';
 import { LONG_NAME, overrideMemberProfile } from '../profileOverrides.js';
+import { OFFLINE_SCENE } from '../sceneBuilders.js';
 
 const FULL_IMAGE_PATTERN = /size=full/;
 
@@ -12,6 +13,9 @@ const scenes = [
   { name: 'member' },
   { name: 'membership', prepare: page => scrollToTop(page.getByText('Start date')) },
   { name: 'new-member', login: 'newMember' },
+  { name: 'coach', login: 'coach' },
+  { name: 'staff', login: 'staff' },
+  OFFLINE_SCENE,
   { name: 'long-name', setUp: overrideMemberProfile({ name: LONG_NAME }) },
   { name: 'form', prepare: openForm },
   {

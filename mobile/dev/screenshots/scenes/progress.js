@@ -1,5 +1,6 @@
 import { chooseLibraryImage, denyCamera } from '../imageActions.js';
 import { fillField, pressButton, scrollToTop, selectSegment } from '../pageActions.js';
+import { buildClientLink, buildStateScenes, groupScenes } from '../sceneBuilders.js';
 
 const LONG_TITLE = 'Fit into the suit again before my sister’s wedding in Lisbon';
 
@@ -11,24 +12,14 @@ const selectFirstPhoto = async page => {
   await getFrontPhotos(page).first().click();
 };
 
-const buildClientLink = section => async tools =>
-  `topset://clients/${(await tools.callApi('member', 'GET', '/me')).id}/progress?section=${section}`;
-
 const buildSectionScenes = (section, scenes) =>
-  [
+  groupScenes(section, { login: 'member', link: `topset://progress/${section}` }, [
     { name: 'list' },
     { name: 'empty', login: 'newMember' },
-    { name: 'loading', setUp: tools => tools.stallRequests(`/${section}`) },
-    { name: 'error', setUp: tools => tools.failRequests(`/${section}`) },
-    { name: 'offline', prepare: (page, tools) => tools.goOffline() },
-    { name: 'coach', login: 'coach', link: buildClientLink(section) },
+    ...buildStateScenes(`/${section}`),
+    { name: 'coach', login: 'coach', link: buildClientLink(`/progress?section=${section}`) },
     ...scenes,
-  ].map(scene => ({
-    login: 'member',
-    link: `topset://progress/${section}`,
-    ...scene,
-    name: `${section}-${scene.name}`,
-  }));
+  ]);
 
 export default [
   ...buildSectionScenes('goals', [
@@ -43,6 +34,16 @@ export default [
       },
     },
     { name: 'form', prepare: page => pressButton(page, 'Add goal') },
+    {
+      name: 'form-time',
+      prepare: async page => {
+        await pressButton(page, 'Add goal');
+        await selectSegment(page, 'Personal best');
+        await pressButton(page, /^Exercise:/);
+        await pressButton(page, 'Plank');
+        await fillField(page, 'Target minutes', '3');
+      },
+    },
     {
       name: 'form-errors',
       prepare: async page => {

@@ -1,27 +1,17 @@
 import { fillField, pressButton } from '../pageActions.js';
+import { buildRequestScenes, buildStateScenes, groupScenes, UNKNOWN_ID } from '../sceneBuilders.js';
+import { findScheduledWorkout, overrideWorkoutTitle } from '../scheduleOverrides.js';
 
-const LONG_TITLE = 'Heavy upper body with paused reps and a conditioning circuit';
 const PLANS_LINK = 'topset://train/plans';
-const HOME_LINK = 'topset://home';
-
-const findWorkout = async (tools, status) =>
-  (await tools.callApi('member', 'GET', '/schedule')).items.find(
-    workout => workout.status === status,
-  );
+const UNKNOWN_PLAN_LINK = `topset://plans/${UNKNOWN_ID}`;
+const ASSIGNMENTS_PATH = '/plan-assignments';
 
 const buildWorkoutLink = status => async tools =>
-  `topset://schedule/${(await findWorkout(tools, status)).id}`;
-
-const answerWithLongTitle = async tools =>
-  tools.answerRequests('/schedule?', {
-    items: [{ ...(await findWorkout(tools, 'planned')), title: LONG_TITLE }],
-    nextCursor: null,
-  });
+  `topset://schedule/${(await findScheduledWorkout(tools, status)).id}`;
 
 const openForm = page => pressButton(page, 'Schedule a workout');
 
 const scenes = [
-  { name: 'home', link: HOME_LINK },
   { name: 'calendar' },
   { name: 'plans', link: PLANS_LINK },
   { name: 'plan', link: PLANS_LINK, prepare: page => page.getByText('Pull day').click() },
@@ -43,17 +33,14 @@ const scenes = [
       await pressButton(page, 'Add to calendar');
     },
   },
-  { name: 'home-long-title', link: HOME_LINK, setUp: answerWithLongTitle },
-  { name: 'home-empty', link: HOME_LINK, login: 'newMember' },
-  { name: 'home-loading', link: HOME_LINK, setUp: tools => tools.stallRequests('/schedule') },
-  { name: 'home-error', link: HOME_LINK, setUp: tools => tools.failRequests('/schedule') },
-  { name: 'calendar-long-title', setUp: answerWithLongTitle },
+  { name: 'calendar-long-title', setUp: overrideWorkoutTitle },
   { name: 'calendar-empty', login: 'newMember' },
-  { name: 'calendar-loading', setUp: tools => tools.stallRequests('/schedule') },
-  { name: 'calendar-error', setUp: tools => tools.failRequests('/schedule') },
-  { name: 'calendar-offline', prepare: (page, tools) => tools.goOffline() },
+  ...groupScenes('calendar', {}, buildStateScenes('/schedule')),
+  ...groupScenes('planned', { link: buildWorkoutLink('planned') }, buildStateScenes('/schedule')),
+  ...groupScenes('plans', { link: PLANS_LINK }, buildStateScenes(ASSIGNMENTS_PATH)),
   { name: 'plans-empty', link: PLANS_LINK, login: 'newMember' },
-  { name: 'plan-unassigned', link: 'topset://plans/unassigned' },
+  { name: 'plan-unassigned', link: UNKNOWN_PLAN_LINK },
+  ...groupScenes('plan', { link: UNKNOWN_PLAN_LINK }, buildRequestScenes(ASSIGNMENTS_PATH)),
 ];
 
 export default scenes.map(scene => ({

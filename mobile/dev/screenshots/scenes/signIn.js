@@ -1,8 +1,10 @@
-const submitForm = page => page.getByRole('button', { name: 'Sign in', exact: true }).click();
+import { fillField, pressButton } from '../pageActions.js';
+
+const submitForm = page => pressButton(page, 'Sign in');
 
 const submitCredentials = async page => {
-  await page.getByLabel('Email', { exact: true }).fill('alex@example.com');
-  await page.getByLabel('Password', { exact: true }).fill('incorrect password');
+  await fillField(page, 'Email', 'alex@example.com');
+  await fillField(page, 'Password', 'incorrect password');
   await submitForm(page);
 };
 

@@ -1,9 +1,12 @@
 import { pressButton, selectSegment } from '../pageActions.js';
+import { LONG_NAME } from '../profileOverrides.js';
+import { buildRequestScenes, buildStateScenes, EMPTY_PAGE, groupScenes } from '../sceneBuilders.js';
 
+const UNKNOWN_PASS_CODE = 'a'.repeat(32);
 const LONG_NAME_ACCOUNT = {
   id: 'long-name',
   role: 'member',
-  name: 'Alexandra Konstantina Papadopoulou-Whitfield de la Fuente Jr',
+  name: LONG_NAME,
   email: 'alexandra.konstantina.papadopoulou-whitfield@example.com',
   avatarUrl: null,
   isActive: false,
@@ -55,9 +58,9 @@ const scenes = [
         reason: 'deactivated',
         member: LONG_NAME_ACCOUNT,
       }),
-    prepare: page => scanPass(page, 'a'.repeat(32)),
+    prepare: page => scanPass(page, UNKNOWN_PASS_CODE),
   },
-  { name: 'pass-unknown', prepare: page => scanPass(page, 'a'.repeat(32)) },
+  { name: 'pass-unknown', prepare: page => scanPass(page, UNKNOWN_PASS_CODE) },
   { name: 'detail', prepare: openAccount('Maya Okafor') },
   { name: 'detail-invited', prepare: openAccount('Bea Conti') },
   { name: 'detail-mail-failed', prepare: openAccount('Dario Marsh') },
@@ -82,11 +85,15 @@ const scenes = [
   },
   {
     name: 'empty',
-    setUp: tools => tools.answerRequests('/users', { items: [], nextCursor: null }),
+    setUp: tools => tools.answerRequests('/users', EMPTY_PAGE),
   },
-  { name: 'loading', setUp: tools => tools.stallRequests('/users') },
-  { name: 'error', setUp: tools => tools.failRequests('/users') },
-  { name: 'offline', prepare: (page, tools) => tools.goOffline() },
+  ...buildStateScenes('/users'),
+  ...groupScenes('detail', { prepare: openAccount('Maya Okafor') }, buildRequestScenes('/users/')),
+  ...groupScenes(
+    'pass',
+    { prepare: page => enterSearch(page, UNKNOWN_PASS_CODE) },
+    buildRequestScenes('/passes'),
+  ),
 ];
 
 export default scenes.map(scene => ({ login: 'staff', ...scene }));

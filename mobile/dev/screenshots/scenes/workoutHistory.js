@@ -1,4 +1,5 @@
 import { pressButton } from '../pageActions.js';
+import { buildRequestScenes, buildStateScenes, groupScenes, UNKNOWN_ID } from '../sceneBuilders.js';
 
 const openLatestLog = page => page.getByRole('button', { name: / sets/ }).first().click();
 
@@ -38,8 +39,8 @@ const scenes = [
     },
   },
   { name: 'empty', login: 'newMember' },
-  { name: 'loading', setUp: tools => tools.stallRequests('/logs') },
-  { name: 'error', setUp: tools => tools.failRequests('/logs') },
+  ...buildStateScenes('/logs'),
+  ...groupScenes('log', { link: `topset://logs/${UNKNOWN_ID}` }, buildRequestScenes('/logs')),
 ];
 
 export default scenes.map(scene => ({ login: 'member', link: 'topset://train/history', ...scene }));
