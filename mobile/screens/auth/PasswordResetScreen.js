@@ -22,7 +22,7 @@ const PasswordResetScreen = ({ navigation, route }) => {
       submitLabel="Send reset link"
       onSubmit={submitEmail}
       onSaved={email => navigation.replace('SetPassword', { email })}
-      offlineMessage="You’re offline. Resetting needs a connection."
+      offlineMessage="You’re offline. Connect to get a link."
     >
       <AuthIntroduction
         icon="key"

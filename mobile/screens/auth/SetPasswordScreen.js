@@ -39,9 +39,7 @@ const getIntroduction = ({ code, email }) => {
   return {
     icon: 'lock-closed',
     title: 'Choose a password',
-    message: code
-      ? 'Your code is already filled in.'
-      : 'Enter the code from the club’s email, then pick a password.',
+    message: code ? 'Your code is already filled in.' : 'Start with the code from your email.',
   };
 };
 

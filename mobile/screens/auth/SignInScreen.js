@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import {
   AppText,
-  BrandMark,
   Column,
   FormEmailField,
   FormPasswordField,
@@ -19,6 +18,7 @@ import { createRequiredParser, parseEmailInput } from '../../src/domain/fieldPar
 import { useValidatedForm } from '../../src/hooks/useValidatedForm';
 import { spacing } from '../../src/theme';
 import { createSubmitHandler } from '../../src/utils/formSubmission';
+import BrandHeader from './BrandHeader';
 
 const PARSERS = { email: parseEmailInput, password: createRequiredParser('Enter your password.') };
 
@@ -32,17 +32,11 @@ const SignInScreen = ({ navigation }) => {
   const submitForm = createSubmitHandler(form, signIn, ERROR_MESSAGES);
 
   return (
-    <ScreenLayout offlineMessage="You’re offline. Signing in needs a connection.">
+    <ScreenLayout offlineMessage="You’re offline. Connect to sign in.">
       <ScrollContent>
         <FormProvider {...form}>
           <Column gap="lg" style={styles.form}>
-            <BrandMark />
-            <Column gap="xs" style={styles.introduction}>
-              <AppText variant="display" role="heading">
-                Topset
-              </AppText>
-              <AppText color="textSubtle">Your club, your coach, your best lifts.</AppText>
-            </Column>
+            <BrandHeader />
             {isSessionExpired && (
               <InlineNotice message="You’ve been signed out. Sign in again; anything not yet synced is safe on this phone." />
             )}
@@ -85,7 +79,6 @@ const SignInScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm },
-  introduction: { marginBottom: spacing.lg },
   resetLink: { alignSelf: 'flex-end' },
 });
 

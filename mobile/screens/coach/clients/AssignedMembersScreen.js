@@ -30,6 +30,7 @@ const AssignedMembersScreen = ({ navigation }) => {
                 message="Club staff assign members to you. Have a plan ready for the first one."
                 action={{
                   label: 'Create a plan',
+                  icon: 'add',
                   onPress: () => navigation.navigate('PlanEditor'),
                 }}
               />

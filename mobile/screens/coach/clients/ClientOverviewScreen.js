@@ -1,11 +1,8 @@
 import {
   AppHeader,
-  AppText,
-  Column,
   IconTile,
   ListRow,
   QueryBoundary,
-  Row,
   RowGroup,
   ScreenLayout,
   ScrollContent,
@@ -15,11 +12,9 @@ import {
 import { describeLastActivity } from '../../../src/domain/coaching/clients';
 import { useClient } from '../../../src/hooks/coaching/useClients';
 import { useRefetchActiveQueries } from '../../../src/hooks/useRefetchActiveQueries';
-import UserPhoto from '../../shared/images/UserPhoto';
+import UserIdentity from '../../shared/account/UserIdentity';
 import { CLIENT_LINKS } from './clientLinks';
 import ClientPlansSection from './ClientPlansSection';
-
-const PHOTO_SIZE = 64;
 
 const ClientOverviewScreen = ({ navigation, route }) => {
   const { memberId } = route.params;
@@ -28,15 +23,7 @@ const ClientOverviewScreen = ({ navigation, route }) => {
 
   const renderClient = client => (
     <ScrollContent onRefresh={refetchActiveQueries}>
-      <Row gap="lg">
-        <UserPhoto user={client} size={PHOTO_SIZE} />
-        <Column isFlexible>
-          <AppText variant="heading" role="heading">
-            {client.name}
-          </AppText>
-          <AppText color="textSubtle">{describeLastActivity(client)}</AppText>
-        </Column>
-      </Row>
+      <UserIdentity user={client} subtitle={describeLastActivity(client)} />
       <StatStrip
         stats={[
           { label: 'Trained · 7 d', value: `${client.recentWorkoutCount}×` },

@@ -1,55 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import {
-  IconButton,
-  IconTile,
-  ListRow,
-  QueryBoundary,
-  RowGroup,
-  SectionHeading,
-} from '../../../components';
+import { IconTile, ListRow, QueryBoundary, RowGroup, SectionHeading } from '../../../components';
 import {
   useAssignmentWrites,
   usePlanAssignments,
 } from '../../../src/hooks/coaching/usePlanAssignments';
 import { useAsyncAction } from '../../../src/hooks/useAsyncAction';
-import { formatDayInline } from '../../../src/utils/dates';
-import { formatCount } from '../../../src/utils/numbers';
+import AssignmentRow from './AssignmentRow';
 import PlanPickerSheet from './PlanPickerSheet';
-
-const AssignmentRow = ({ client, assignment: { id, plan, startDate } }) => {
-  const navigation = useNavigation();
-  const { unassignPlan } = useAssignmentWrites(client.id);
-  const unassignAction = useAsyncAction({
-    confirmation: {
-      title: `Unassign ${plan.name}?`,
-      message: `${client.name} keeps every logged workout. Scheduled days become free workouts.`,
-      confirmLabel: 'Unassign',
-      isDestructive: true,
-    },
-    failureTitle: 'Couldn’t unassign the plan',
-    action: () => unassignPlan(id),
-  });
-
-  return (
-    <ListRow
-      leading={<IconTile icon="reader" />}
-      title={plan.name}
-      subtitle={`${formatCount(plan.days.length, 'day')} · since ${formatDayInline(startDate)}`}
-      control={
-        <IconButton
-          icon="remove-circle-outline"
-          color="textSubtle"
-          label={`Unassign ${plan.name}`}
-          isDisabled={unassignAction.isRunning}
-          onPress={unassignAction.run}
-        />
-      }
-      onPress={() => navigation.navigate('AssignedPlan', { memberId: client.id, planId: plan.id })}
-    />
-  );
-};
 
 const ClientPlansSection = ({ client }) => {
   const assignmentsQuery = usePlanAssignments(client.id);
@@ -67,12 +25,7 @@ const ClientPlansSection = ({ client }) => {
         title="Plans"
         action={{ label: 'Assign a plan', isDisabled: assignAction.isRunning, onPress: openPicker }}
       />
-      <QueryBoundary
-        isInline
-        query={assignmentsQuery}
-        subject="the plans"
-        skeleton={{ rowCount: 1 }}
-      >
+      <QueryBoundary isInline query={assignmentsQuery} subject="plans" skeleton={{ rowCount: 1 }}>
         {assignments => (
           <RowGroup>
             {assignments.map(assignment => (

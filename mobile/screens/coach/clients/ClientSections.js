@@ -1,46 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import {
   CardSegment,
   Column,
-  ListRow,
   NoMatchesState,
   SearchField,
   SectionHeading,
   StatStrip,
-  StatusBadge,
   useScrollProps,
 } from '../../../components';
-import {
-  describeLastActivity,
-  getClientAlert,
-  groupClients,
-} from '../../../src/domain/coaching/clients';
+import { groupClients } from '../../../src/domain/coaching/clients';
 import { filterBySearch } from '../../../src/domain/search';
 import { spacing } from '../../../src/theme';
 import { sumBy } from '../../../src/utils/numbers';
-import UserPhoto from '../../shared/images/UserPhoto';
-import RecordCountBadge from '../../shared/workouts/RecordCountBadge';
-
-const ClientRow = ({ client }) => {
-  const navigation = useNavigation();
-  const alert = getClientAlert(client);
-  const recordBadge = client.recentPersonalBestCount > 0 && (
-    <RecordCountBadge count={client.recentPersonalBestCount} />
-  );
-
-  return (
-    <ListRow
-      leading={<UserPhoto user={client} />}
-      title={client.name}
-      subtitle={describeLastActivity(client)}
-      trailing={alert ? <StatusBadge {...alert} /> : recordBadge}
-      onPress={() => navigation.navigate('Client', { memberId: client.id })}
-    />
-  );
-};
+import ClientRow from './ClientRow';
 
 const renderClient = ({ item, index, section }) => (
   <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>

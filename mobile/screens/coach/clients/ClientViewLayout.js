@@ -1,10 +1,11 @@
 import { AppHeader, QueryBoundary, ScreenLayout } from '../../../components';
 import { useClient } from '../../../src/hooks/coaching/useClients';
+import { getFirstName } from '../../../src/utils/text';
 
 /** The frame of a coach's read-only view of one member. Without access, the access error replaces `children`. */
 const ClientViewLayout = ({ memberId, title, footer, children }) => {
   const clientQuery = useClient(memberId);
-  const firstName = clientQuery.data?.name.split(' ')[0];
+  const firstName = clientQuery.data && getFirstName(clientQuery.data.name);
 
   return (
     <ScreenLayout

@@ -35,7 +35,7 @@ const PlanPickerSheet = ({ excludedIds = [], onSelect, onClose }) => {
                 icon="reader-outline"
                 title="No plan to assign"
                 message="Create a new plan, then assign it here."
-                action={{ label: 'Create a plan', onPress: openEditor }}
+                action={{ label: 'Create a plan', icon: 'add', onPress: openEditor }}
               />
             }
           />

@@ -30,7 +30,7 @@ const CatalogueList = () => {
   );
 
   return (
-    <QueryBoundary query={exercisesQuery} subject="the exercises" skeleton={{ rowCount: 8 }}>
+    <QueryBoundary query={exercisesQuery} subject="exercises" skeleton={{ rowCount: 8 }}>
       {exercises => (
         <RecordList
           query={exercisesQuery}

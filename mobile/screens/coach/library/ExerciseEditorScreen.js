@@ -55,7 +55,7 @@ const ExerciseEditorScreen = ({ navigation, route }) => {
       <FormTextField
         name="name"
         label="Name"
-        placeholder="Landmine press"
+        placeholder="e.g. Landmine press"
         hint="The whole club shares this library."
         enterKeyHint="done"
       />

@@ -38,7 +38,7 @@ const LibraryPlanList = () => {
               icon="reader-outline"
               title="No plans yet"
               message="Build a plan once, then assign it to any of your clients."
-              action={{ label: 'Create a plan', onPress: openEditor }}
+              action={{ label: 'Create a plan', icon: 'add', onPress: openEditor }}
             />
           }
         />

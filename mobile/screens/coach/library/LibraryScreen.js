@@ -1,5 +1,6 @@
 import { ActionButton, ScreenLayout, SegmentedControl, TabHeader } from '../../../components';
 import AccountButton from '../../shared/account/AccountButton';
+import { useRouteSection } from '../../shared/useRouteSection';
 import CatalogueList from './CatalogueList';
 import LibraryPlanList from './LibraryPlanList';
 
@@ -20,9 +21,11 @@ const SECTIONS = [
   },
 ];
 
-const LibraryScreen = ({ navigation, route }) => {
-  const { value, List, createLabel, editorRoute } =
-    SECTIONS.find(section => section.value === route.params?.section) ?? SECTIONS[0];
+const LibraryScreen = ({ navigation }) => {
+  const sectionControl = useRouteSection(SECTIONS);
+  const { List, createLabel, editorRoute } = SECTIONS.find(
+    ({ value }) => value === sectionControl.value,
+  );
 
   const actions = (
     <>
@@ -42,11 +45,7 @@ const LibraryScreen = ({ navigation, route }) => {
     <ScreenLayout
       header={
         <TabHeader title="Library" actions={actions}>
-          <SegmentedControl
-            options={SECTIONS}
-            value={value}
-            onChange={section => navigation.setParams({ section })}
-          />
+          <SegmentedControl {...sectionControl} />
         </TabHeader>
       }
     >

@@ -12,7 +12,7 @@ import {
 import { useAsyncAction } from '../../../src/hooks/useAsyncAction';
 import { radii, useThemedStyles } from '../../../src/theme';
 import { moveItem, removeItem, replaceItem } from '../../../src/utils/arrays';
-import ListItemMenu from './ListItemMenu';
+import ListItemMenu from '../../shared/workouts/ListItemMenu';
 import PlanItemsEditor from './PlanItemsEditor';
 
 const REMOVE_CONFIRMATION = {
@@ -26,19 +26,20 @@ const REMOVE_CONFIRMATION = {
 const PlanDaysField = () => {
   const styles = useThemedStyles(createStyles);
   const { field, fieldState } = useController({ name: 'days' });
-  const [position, setPosition] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(0);
   const days = field.value;
-  const day = days[position];
+  const day = days[selectedIndex];
 
-  const changeDays = (newDays, newPosition) => {
+  const changeDays = (newDays, newIndex) => {
     field.onChange(newDays);
-    setPosition(newPosition);
+    setSelectedIndex(newIndex);
   };
-  const changeDay = changes => field.onChange(replaceItem(days, position, { ...day, ...changes }));
+  const changeDay = changes =>
+    field.onChange(replaceItem(days, selectedIndex, { ...day, ...changes }));
   const removeAction = useAsyncAction({
     confirmation: day.items.length > 0 && REMOVE_CONFIRMATION,
     failureTitle: 'Couldn’t remove the day',
-    action: () => changeDays(removeItem(days, position), Math.max(position - 1, 0)),
+    action: () => changeDays(removeItem(days, selectedIndex), Math.max(selectedIndex - 1, 0)),
   });
 
   return (
@@ -46,8 +47,8 @@ const PlanDaysField = () => {
       <ChipGroup
         label="Day"
         options={days.map((item, index) => ({ value: index, label: getDayLabel(item, index) }))}
-        value={position}
-        onChange={setPosition}
+        value={selectedIndex}
+        onChange={setSelectedIndex}
       >
         {days.length < MAX_DAY_COUNT && (
           <IconButton
@@ -75,11 +76,11 @@ const PlanDaysField = () => {
           </Column>
           {days.length > 1 && (
             <ListItemMenu
-              title={getDayLabel(day, position)}
-              index={position}
-              itemCount={days.length}
+              title={getDayLabel(day, selectedIndex)}
+              index={selectedIndex}
+              isLast={selectedIndex === days.length - 1}
               removeLabel="Remove day"
-              onMove={newPosition => changeDays(moveItem(days, position, newPosition), newPosition)}
+              onMove={newIndex => changeDays(moveItem(days, selectedIndex, newIndex), newIndex)}
               onRemove={removeAction.run}
             />
           )}

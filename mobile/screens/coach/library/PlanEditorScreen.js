@@ -41,14 +41,14 @@ const PlanEditorScreen = ({ route }) => {
       <FormTextField
         name="name"
         label="Plan name"
-        placeholder="Spring strength"
+        placeholder="e.g. Spring strength"
         enterKeyHint="done"
       />
       <PlanDaysField />
       <FormTextField
         name="description"
         label="Notes for the member"
-        hint="Optional"
+        placeholder="Optional"
         multiline
         rows={3}
       />

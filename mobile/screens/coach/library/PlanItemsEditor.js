@@ -4,7 +4,7 @@ import { ActionButton, InlineNotice } from '../../../components';
 import { createEditorItem, MAX_ITEM_COUNT } from '../../../src/domain/coaching/planInputs';
 import { moveItem, removeItem, replaceItem } from '../../../src/utils/arrays';
 import ExercisePickerSheet from '../../shared/workouts/ExercisePickerSheet';
-import ListItemMenu from './ListItemMenu';
+import ListItemMenu from '../../shared/workouts/ListItemMenu';
 import PlanItemCard from './PlanItemCard';
 
 /** Edits one day's list of `EditorItem`. */
@@ -23,7 +23,7 @@ const PlanItemsEditor = ({ items, areErrorsVisible, onChange }) => {
             <ListItemMenu
               title={item.exercise.name}
               index={index}
-              itemCount={items.length}
+              isLast={index === items.length - 1}
               removeLabel="Remove exercise"
               onMove={newIndex => onChange(moveItem(items, index, newIndex))}
               onRemove={() => onChange(removeItem(items, index))}

@@ -7,22 +7,20 @@ import { spacing } from '../../../src/theme';
 import GoalList from '../../shared/progress/GoalList';
 import MeasurementSection from '../../shared/progress/MeasurementSection';
 import PhotoSection from '../../shared/progress/PhotoSection';
-import { getProgressSection, PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+import { PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+import { useRouteSection } from '../../shared/useRouteSection';
 import ClientViewLayout from '../clients/ClientViewLayout';
 
-const ClientProgressScreen = ({ navigation, route }) => {
+const ClientProgressScreen = ({ route }) => {
   const { memberId } = route.params;
-  const section = getProgressSection(route);
+  const sectionControl = useRouteSection(PROGRESS_SECTIONS);
+  const section = sectionControl.value;
   const [metric, setMetric] = useState(DEFAULT_BODY_METRIC);
 
   return (
     <ClientViewLayout memberId={memberId} title="Progress">
       <View style={styles.sections}>
-        <SegmentedControl
-          options={PROGRESS_SECTIONS}
-          value={section}
-          onChange={value => navigation.setParams({ section: value })}
-        />
+        <SegmentedControl {...sectionControl} />
       </View>
       {section === 'goals' && <GoalList memberId={memberId} />}
       {section === 'measurements' && (

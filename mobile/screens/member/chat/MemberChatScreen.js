@@ -41,7 +41,7 @@ const MemberChatScreen = ({ navigation }) => {
             <EmptyState
               icon="chatbubble-ellipses-outline"
               title="No coach assigned yet"
-              message="Ask at the front desk to be paired with a coach. Your chat will open here."
+              message="Ask the front desk for a coach, and your chat will open here."
               action={{
                 label: 'Check again',
                 icon: 'refresh',

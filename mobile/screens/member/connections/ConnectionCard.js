@@ -41,63 +41,61 @@ const ConnectionCard = ({ link }) => {
 
   return (
     <SurfaceCard>
-      <Column gap="md">
-        <Row gap="md">
-          <IconTile icon={details.icon} tone={isConfigured ? 'primary' : 'neutral'} />
-          <Column isFlexible>
-            <Row isWrapping>
-              <AppText variant="section">{name}</AppText>
-              <ConnectionBadge link={link} operation={operation} />
-            </Row>
-            <AppText variant="caption" color="textSubtle">
-              {isConfigured ? details.metricsText : `Your club hasn’t set up ${name} yet.`}
-            </AppText>
-          </Column>
-          <ToggleSwitch
-            label={name}
-            value={operation ? operation !== 'disconnect' : isLinked}
-            isDisabled={Boolean(operation) || !(isConfigured || isLinked)}
-            onChange={isOn => (isOn ? connectProvider(provider) : disconnectAction.run())}
+      <Row gap="md">
+        <IconTile icon={details.icon} tone={isConfigured ? 'primary' : 'neutral'} />
+        <Column isFlexible>
+          <Row isWrapping>
+            <AppText variant="section">{name}</AppText>
+            <ConnectionBadge link={link} operation={operation} />
+          </Row>
+          <AppText variant="caption" color="textSubtle">
+            {isConfigured ? details.metricsText : `Your club hasn’t set up ${name} yet.`}
+          </AppText>
+        </Column>
+        <ToggleSwitch
+          label={name}
+          value={operation ? operation !== 'disconnect' : isLinked}
+          isDisabled={Boolean(operation) || !(isConfigured || isLinked)}
+          onChange={isOn => (isOn ? connectProvider(provider) : disconnectAction.run())}
+        />
+      </Row>
+      {error && error.code !== 'link_expired' && (
+        <ConnectionError error={error} details={details} />
+      )}
+      {needsReconnection(link) && (
+        <>
+          <InlineNotice
+            tone="danger"
+            icon="time-outline"
+            message={`Your ${name} sign-in has expired. Reconnect to catch up on what you missed.`}
           />
-        </Row>
-        {error && error.code !== 'link_expired' && (
-          <ConnectionError error={error} details={details} />
-        )}
-        {needsReconnection(link) && (
-          <>
-            <InlineNotice
-              tone="danger"
-              icon="time-outline"
-              message={`Your ${name} sign-in has expired. Reconnect to catch up on what you missed.`}
-            />
-            <Row>
-              <SyncSummary link={link} />
-              <ActionButton
-                isCompact
-                label="Reconnect"
-                accessibilityLabel={`Reconnect ${name}`}
-                isLoading={operation === 'connect'}
-                onPress={() => connectProvider(provider)}
-              />
-            </Row>
-          </>
-        )}
-        {canSync(link) && (
-          <Row style={styles.footer}>
+          <Row>
             <SyncSummary link={link} />
             <ActionButton
               isCompact
-              variant="tonal"
-              icon="sync"
-              label="Sync now"
-              accessibilityLabel={`Sync now: ${name}`}
-              isLoading={operation === 'sync'}
-              isDisabled={Boolean(operation)}
-              onPress={() => syncProvider(provider)}
+              label="Reconnect"
+              accessibilityLabel={`Reconnect ${name}`}
+              isLoading={operation === 'connect'}
+              onPress={() => connectProvider(provider)}
             />
           </Row>
-        )}
-      </Column>
+        </>
+      )}
+      {canSync(link) && (
+        <Row style={styles.footer}>
+          <SyncSummary link={link} />
+          <ActionButton
+            isCompact
+            variant="tonal"
+            icon="sync"
+            label="Sync now"
+            accessibilityLabel={`Sync now: ${name}`}
+            isLoading={operation === 'sync'}
+            isDisabled={Boolean(operation)}
+            onPress={() => syncProvider(provider)}
+          />
+        </Row>
+      )}
     </SurfaceCard>
   );
 };

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import {
   AppHeader,
   AppText,
-  Column,
   InlineNotice,
   QueryBoundary,
   ScreenLayout,
@@ -39,22 +38,19 @@ const ConnectionsScreen = ({ navigation, route }) => {
         {links => (
           <ScrollContent onRefresh={query.refetch}>
             <SurfaceCard variant="hero">
-              <Column gap="xs">
-                <AppText variant="heading" color="onHero">
-                  Body stats, no typing
-                </AppText>
-                <AppText variant="caption" color="onHero">
-                  Connect your watch or scale. Your charts and goals update each time you open
-                  Topset.
-                </AppText>
-              </Column>
+              <AppText variant="heading" color="onHero">
+                Body stats, no typing
+              </AppText>
+              <AppText variant="caption" color="onHero">
+                Connect your watch or scale. Your charts and goals update each time you open Topset.
+              </AppText>
             </SurfaceCard>
             {links.map(link => (
               <ConnectionCard key={link.provider} link={link} />
             ))}
             <InlineNotice
               icon="lock-closed-outline"
-              message="Topset only reads these values. Just you and your coach can see them."
+              message="Topset reads these values and changes nothing. Only you and your coach can see them."
             />
           </ScrollContent>
         )}

@@ -1,7 +1,7 @@
 import { useAdapters } from '../../../src/context/AdaptersContext';
 import { HEALTH_STORE } from '../../../src/domain/devices';
 
-const ALL_METRICS_TEXT = 'Weight, body fat, resting heart rate';
+const ALL_METRICS_TEXT = 'Weight, body fat, resting pulse';
 
 export const OAUTH_PROVIDERS = {
   fitbit: { name: 'Fitbit', icon: 'watch', metricsText: ALL_METRICS_TEXT },
@@ -12,7 +12,7 @@ const HEALTH_STORES = {
   healthKit: {
     name: 'Apple Health',
     deniedMessage:
-      'Topset found nothing to read. Either access wasn’t allowed, or Apple Health has no weight, body fat or resting heart rate yet.',
+      'Topset found nothing to read. Either access wasn’t allowed, or Apple Health has no weight, body fat or resting pulse yet.',
     unavailableMessage: 'Apple Health isn’t available on this device.',
   },
   healthConnect: {

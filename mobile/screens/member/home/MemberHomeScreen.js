@@ -5,16 +5,17 @@ import { useCurrentUser } from '../../../src/hooks/useCurrentUser';
 import { useRefetchActiveQueries } from '../../../src/hooks/useRefetchActiveQueries';
 import { useToday } from '../../../src/hooks/useToday';
 import { formatLongDate } from '../../../src/utils/dates';
+import { getFirstName } from '../../../src/utils/text';
 import AccountButton from '../../shared/account/AccountButton';
 import LatestAnnouncements from '../announcements/LatestAnnouncements';
-import TodayNutrition from './TodayNutrition';
 import NextWorkoutCard from './NextWorkoutCard';
+import TodayNutrition from './TodayNutrition';
 
 // Below this width, the full label of the pass button leaves no room for the greeting.
 const MIN_FULL_LABEL_WIDTH = 360;
 
 const MemberHomeScreen = ({ navigation }) => {
-  const [firstName] = useCurrentUser().name.split(' ');
+  const firstName = getFirstName(useCurrentUser().name);
   const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const refetchActiveQueries = useRefetchActiveQueries();

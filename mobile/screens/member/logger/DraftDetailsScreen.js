@@ -1,29 +1,12 @@
 import moment from 'moment';
 
 import { FormDateField, FormNumberField, FormScreen, FormTextField } from '../../../components';
-import fieldLimits from '../../../src/api/fieldLimits.json';
-import { createNumberParser, createTextParser } from '../../../src/domain/fieldParsers';
 import { isLiveDraft } from '../../../src/domain/workouts/draft';
+import { LIVE_DRAFT_PARSERS, PAST_DRAFT_PARSERS } from '../../../src/domain/workouts/draftInputs';
 import { computeDurationMinutes } from '../../../src/domain/workouts/logs';
 import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
 import { useDraftActions, useWorkoutDraft } from '../../../src/hooks/workouts/useWorkoutDraft';
-
-const MAX_DURATION_MINUTES = 24 * 60;
-
-const LIVE_PARSERS = { title: createTextParser(fieldLimits.WorkoutLogInput.title) };
-
-const PAST_PARSERS = {
-  ...LIVE_PARSERS,
-  startedAt: value =>
-    moment().isBefore(value) ? { error: 'Choose a time that has already passed.' } : { value },
-  durationMinutes: createNumberParser({
-    noun: 'a length',
-    unit: 'minutes',
-    minimum: 1,
-    maximum: MAX_DURATION_MINUTES,
-    isInteger: true,
-  }),
-};
+import { WORKOUT_OFFLINE_MESSAGE } from './offlineMessage';
 
 const DraftDetailsScreen = () => {
   const draft = useWorkoutDraft();
@@ -35,7 +18,7 @@ const DraftDetailsScreen = () => {
       startedAt: draft.startedAt,
       durationMinutes: isLive ? null : computeDurationMinutes(draft),
     },
-    parsers: isLive ? LIVE_PARSERS : PAST_PARSERS,
+    parsers: isLive ? LIVE_DRAFT_PARSERS : PAST_DRAFT_PARSERS,
   });
 
   const saveDetails = ({ title, startedAt, durationMinutes }) =>
@@ -51,9 +34,9 @@ const DraftDetailsScreen = () => {
       form={form}
       submitLabel="Done"
       onSubmit={saveDetails}
-      offlineMessage="You’re offline. Your workout is safe on this phone."
+      offlineMessage={WORKOUT_OFFLINE_MESSAGE}
     >
-      <FormTextField name="title" label="Name" placeholder="Push day" enterKeyHint="done" />
+      <FormTextField name="title" label="Name" placeholder="e.g. Push day" enterKeyHint="done" />
       {!isLive && (
         <>
           <FormDateField

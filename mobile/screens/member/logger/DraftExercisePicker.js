@@ -1,10 +1,6 @@
+import { listRecentExerciseIds } from '../../../src/domain/workouts/recentProgress';
 import { useDraftActions, useDraftEntryFactory } from '../../../src/hooks/workouts/useWorkoutDraft';
 import ExercisePickerSheet from '../../shared/workouts/ExercisePickerSheet';
-
-const listRecentExerciseIds = progressById =>
-  [...(progressById?.values() ?? [])]
-    .sort((left, right) => right.results.at(-1).date - left.results.at(-1).date)
-    .map(progress => progress.exercise.id);
 
 /** Adds the chosen exercise to the draft or, with `replacedId`, substitutes it for that exercise. */
 const DraftExercisePicker = ({ draft, progressById, replacedId, onClose }) => {

@@ -1,7 +1,7 @@
-import { OverflowMenu } from '../../../components';
 import { useAdapters } from '../../../src/context/AdaptersContext';
 import { useDraftActions } from '../../../src/hooks/workouts/useWorkoutDraft';
 import { formatCount } from '../../../src/utils/numbers';
+import ListItemMenu from '../../shared/workouts/ListItemMenu';
 
 const ExerciseMenu = ({ entry: { exercise, sets }, index, isLast, onOpenHistory, onReplace }) => {
   const { dialogs } = useAdapters();
@@ -23,32 +23,21 @@ const ExerciseMenu = ({ entry: { exercise, sets }, index, isLast, onOpenHistory,
   };
 
   return (
-    <OverflowMenu
+    <ListItemMenu
       title={exercise.name}
+      index={index}
+      isLast={isLast}
       actions={[
         { label: 'View history', icon: 'analytics', onPress: onOpenHistory },
-        index > 0 && {
-          label: 'Move up',
-          icon: 'arrow-up',
-          onPress: () => moveEntry(index, index - 1),
-        },
-        !isLast && {
-          label: 'Move down',
-          icon: 'arrow-down',
-          onPress: () => moveEntry(index, index + 1),
-        },
         {
           label: 'Replace exercise',
           icon: 'swap-horizontal',
           onPress: () => confirmAndRun('Replace', onReplace),
         },
-        {
-          label: 'Remove exercise',
-          icon: 'trash',
-          isDestructive: true,
-          onPress: () => confirmAndRun('Remove', removeEntry),
-        },
       ]}
+      removeLabel="Remove exercise"
+      onMove={newIndex => moveEntry(index, newIndex)}
+      onRemove={() => confirmAndRun('Remove', removeEntry)}
     />
   );
 };

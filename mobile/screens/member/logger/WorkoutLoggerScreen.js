@@ -21,6 +21,7 @@ import DiscardWorkoutButton from './DiscardWorkoutButton';
 import DraftExercisePicker from './DraftExercisePicker';
 import ExerciseCard from './ExerciseCard';
 import LoggerHeader from './LoggerHeader';
+import { WORKOUT_OFFLINE_MESSAGE } from './offlineMessage';
 import RestTimerBar from './RestTimerBar';
 
 const WorkoutDateRow = ({ draft }) => {
@@ -53,7 +54,7 @@ const WorkoutLogger = ({ draft }) => {
           <RestTimerBar restEndsAt={draft.restEndsAt} restSeconds={draft.restSeconds} />
         )
       }
-      offlineMessage="You’re offline. Your workout is safe on this phone."
+      offlineMessage={WORKOUT_OFFLINE_MESSAGE}
     >
       <ScrollContent>
         {!isLiveDraft(draft) && <WorkoutDateRow draft={draft} />}

@@ -3,6 +3,7 @@ import fieldLimits from '../../../src/api/fieldLimits.json';
 import { createTextParser } from '../../../src/domain/fieldParsers';
 import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
 import { useLogWrites } from '../../../src/hooks/workouts/useLogWrites';
+import { WORKOUT_OFFLINE_MESSAGE } from './offlineMessage';
 
 const PARSERS = { note: createTextParser(fieldLimits.WorkoutLogInput.note) };
 
@@ -17,7 +18,7 @@ const WorkoutNoteScreen = ({ route }) => {
       form={form}
       submitLabel="Save note"
       onSubmit={({ note }) => saveRecord({ ...log, note })}
-      offlineMessage="You’re offline. Your note syncs when you’re back."
+      offlineMessage={WORKOUT_OFFLINE_MESSAGE}
     >
       <FormTextField
         name="note"

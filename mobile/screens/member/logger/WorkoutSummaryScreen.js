@@ -13,6 +13,7 @@ import { useWorkoutReport } from '../../../src/hooks/workouts/useWorkoutReport';
 import { spacing } from '../../../src/theme';
 import LogSyncNotice from '../../shared/workouts/log/LogSyncNotice';
 import WorkoutReport from '../../shared/workouts/log/WorkoutReport';
+import { WORKOUT_OFFLINE_MESSAGE } from './offlineMessage';
 
 const WorkoutSummaryScreen = ({ navigation, route }) => {
   const { userId } = useSession();
@@ -21,7 +22,7 @@ const WorkoutSummaryScreen = ({ navigation, route }) => {
   return (
     <ScreenLayout
       footer={<ActionButton label="Done" onPress={navigation.goBack} />}
-      offlineMessage="You’re offline. This syncs when you’re back."
+      offlineMessage={WORKOUT_OFFLINE_MESSAGE}
     >
       <QueryBoundary query={reportQuery} subject="your summary">
         {report => (

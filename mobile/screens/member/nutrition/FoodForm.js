@@ -59,7 +59,7 @@ const FoodForm = ({ form, onMealChange, children, ...screenProps }) => {
             : 'Leave blank to work it out from the macros.'
         }
       />
-      <FormDateField name="date" label="Day" />
+      <FormDateField name="date" label="Date" />
     </FormScreen>
   );
 };

@@ -5,16 +5,18 @@ import { AppText, Column, Row } from '../../../components';
 import { radii, spacing, useAppTheme, useThemedStyles } from '../../../src/theme';
 import { formatFullDate } from '../../../src/utils/dates';
 import MembershipBadge from '../../shared/account/MembershipBadge';
+import UserName from '../../shared/account/UserName';
 import UserPhoto from '../../shared/images/UserPhoto';
 import PassCode from './PassCode';
 
-const MAX_HEADING_NAME_LENGTH = 22;
-
 const getEndDateLabel = (endDate, today, isValid) => {
+  if (endDate === null) {
+    return 'Membership';
+  }
   if (isValid) {
     return 'Valid until';
   }
-  return endDate !== null && endDate < today ? 'Ended' : 'End date';
+  return endDate < today ? 'Ended' : 'End date';
 };
 
 const PassCard = ({ user, status, today }) => {
@@ -31,12 +33,7 @@ const PassCard = ({ user, status, today }) => {
           <AppText variant="label" color="onHeroSubtle" numberOfLines={2}>
             {user.club.name}
           </AppText>
-          <AppText
-            variant={user.name.length > MAX_HEADING_NAME_LENGTH ? 'bodyStrong' : 'heading'}
-            color="onHero"
-          >
-            {user.name}
-          </AppText>
+          <UserName name={user.name} color="onHero" />
           <AppText variant="caption" color="onHeroSubtle" numberOfLines={2}>
             {planName}
           </AppText>

@@ -33,7 +33,7 @@ const EditableGoalList = ({ memberId, onAdd }) => {
       exerciseId
         ? {
             label: 'View exercise history',
-            icon: 'trending-up',
+            icon: 'analytics',
             onPress: () => navigation.navigate('ExerciseHistory', { exerciseId }),
           }
         : {
@@ -43,7 +43,7 @@ const EditableGoalList = ({ memberId, onAdd }) => {
           },
       {
         label: 'Edit goal',
-        icon: 'create-outline',
+        icon: 'create',
         onPress: () => navigation.navigate('GoalForm', { goal }),
       },
       status === 'active' && {
@@ -59,7 +59,7 @@ const EditableGoalList = ({ memberId, onAdd }) => {
       },
       {
         label: 'Delete goal',
-        icon: 'trash-outline',
+        icon: 'trash',
         isDestructive: true,
         onPress: () => deleteAction.run(id),
       },

@@ -4,13 +4,14 @@ import { useController } from 'react-hook-form';
 import { FieldFrame, PickerButton } from '../../../components';
 import { useSession } from '../../../src/context/SessionContext';
 import { METRICS_BY_UNIT } from '../../../src/domain/workouts/exerciseProgress';
+import { listRecentExerciseIds } from '../../../src/domain/workouts/recentProgress';
 import { MAX_ESTIMATE_REPS } from '../../../src/domain/workouts/scoring';
 import { useTrainingProgress } from '../../../src/hooks/workouts/useTrainingProgress';
 import ExercisePickerSheet from '../../shared/workouts/ExercisePickerSheet';
 
 const HINTS = {
   est1rm: `The goal follows your best estimated 1RM, from weighted sets of up to ${MAX_ESTIMATE_REPS} reps.`,
-  maxTime: 'The goal follows your longest time, in seconds.',
+  maxTime: 'The goal follows your longest time.',
   maxDistance: 'The goal follows your longest distance, in metres.',
 };
 
@@ -37,7 +38,7 @@ const GoalExerciseField = () => {
       {isPickerOpen && (
         <ExercisePickerSheet
           title="Choose an exercise"
-          preferredIds={progressById && [...progressById.keys()]}
+          preferredIds={listRecentExerciseIds(progressById)}
           onSelect={({ id, name, unit }) =>
             field.onChange({ id, name, metric: METRICS_BY_UNIT[unit] })
           }

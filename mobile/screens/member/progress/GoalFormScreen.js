@@ -1,13 +1,10 @@
 import {
-  Column,
   FormChoiceField,
   FormDateField,
-  FormNumberField,
   FormScreen,
   FormTextField,
   IconTile,
   ListRow,
-  Row,
   RowGroup,
 } from '../../../components';
 import { convertToGoal, getValueFormat } from '../../../src/domain/progress/goalInputs';
@@ -17,6 +14,7 @@ import { useGoalForm } from '../../../src/hooks/progress/useGoalForm';
 import { useGoalWrites } from '../../../src/hooks/progress/useGoals';
 import { useToday } from '../../../src/hooks/useToday';
 import GoalExerciseField from './GoalExerciseField';
+import GoalValueFields from './GoalValueFields';
 
 const TYPE_OPTIONS = [
   { value: 'measurement', label: 'Body measurement' },
@@ -32,7 +30,7 @@ const SubjectFields = ({ isMeasurementGoal }) => (
   <>
     <FormChoiceField isSegmented name="type" label="Type" options={TYPE_OPTIONS} />
     {isMeasurementGoal ? (
-      <FormChoiceField name="bodyMetric" label="Metric" options={BODY_METRIC_OPTIONS} />
+      <FormChoiceField name="bodyMetric" label="Measurement" options={BODY_METRIC_OPTIONS} />
     ) : (
       <GoalExerciseField />
     )}
@@ -44,7 +42,6 @@ const GoalFormScreen = ({ route }) => {
   const today = useToday();
   const { form, inputs } = useGoalForm(goal);
   const { addGoal, editGoal } = useGoalWrites();
-  const { unit, isInteger } = getValueFormat(inputs);
   const isMeasurementGoal = inputs.type === 'measurement';
 
   const saveGoal = values =>
@@ -63,14 +60,7 @@ const GoalFormScreen = ({ route }) => {
       ) : (
         <SubjectFields isMeasurementGoal={isMeasurementGoal} />
       )}
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <FormNumberField name="startValue" label="Start" unit={unit} isInteger={isInteger} />
-        </Column>
-        <Column isFlexible>
-          <FormNumberField name="targetValue" label="Target" unit={unit} isInteger={isInteger} />
-        </Column>
-      </Row>
+      <GoalValueFields format={getValueFormat(inputs)} />
       {isMeasurementGoal && (
         <FormChoiceField
           isSegmented

@@ -45,13 +45,13 @@ const MeasurementFormScreen = ({ navigation, route: { params: measurement } }) =
         }
       }
     >
-      {!id && <FormChoiceField name="metric" label="Metric" options={BODY_METRIC_OPTIONS} />}
+      {!id && <FormChoiceField name="metric" label="Measurement" options={BODY_METRIC_OPTIONS} />}
       <FormNumberField name="value" label="Value" unit={unit} autoFocus={!id} />
       <TakenAtField />
       {source !== 'manual' && (
         <InlineNotice
           icon="sync"
-          message="This value was synced. If you change it, it becomes a manual entry and later syncs leave it alone."
+          message="This value was synced. If you change it, Topset keeps your version."
         />
       )}
     </FormScreen>

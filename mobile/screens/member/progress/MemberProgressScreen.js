@@ -5,7 +5,8 @@ import { useImagePicker } from '../../../src/hooks/images/useImagePicker';
 import ImageSourceSheet from '../../shared/images/ImageSourceSheet';
 import MeasurementSection from '../../shared/progress/MeasurementSection';
 import PhotoSection from '../../shared/progress/PhotoSection';
-import { getProgressSection, PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+import { PROGRESS_SECTIONS } from '../../shared/progress/progressSections';
+import { useRouteSection } from '../../shared/useRouteSection';
 import ExpiredLinkNotice from '../connections/ExpiredLinkNotice';
 import EditableGoalList from './EditableGoalList';
 
@@ -15,21 +16,20 @@ const getMetric = ({ params }) =>
 const MemberProgressScreen = ({ navigation, route }) => {
   const { userId } = useSession();
   const picker = useImagePicker(uri => navigation.navigate('PhotoForm', { uri }));
-  const section = getProgressSection(route);
+  const sectionControl = useRouteSection(PROGRESS_SECTIONS);
+  const section = sectionControl.value;
   const metric = getMetric(route);
 
   const addAction = {
     goals: {
-      label: 'Goal',
       accessibilityLabel: 'Add goal',
       onPress: () => navigation.navigate('GoalForm'),
     },
     measurements: {
-      label: 'Add',
       accessibilityLabel: 'Add measurement',
       onPress: () => navigation.navigate('MeasurementForm', { metric }),
     },
-    photos: { label: 'Photo', accessibilityLabel: 'Add photo', onPress: picker.openSheet },
+    photos: { accessibilityLabel: 'Add photo', onPress: picker.openSheet },
   }[section];
 
   return (
@@ -37,13 +37,9 @@ const MemberProgressScreen = ({ navigation, route }) => {
       header={
         <TabHeader
           title="Progress"
-          actions={<ActionButton isCompact variant="tonal" icon="add" {...addAction} />}
+          actions={<ActionButton isCompact variant="tonal" icon="add" label="Add" {...addAction} />}
         >
-          <SegmentedControl
-            options={PROGRESS_SECTIONS}
-            value={section}
-            onChange={value => navigation.setParams({ section: value })}
-          />
+          <SegmentedControl {...sectionControl} />
         </TabHeader>
       }
     >

@@ -48,7 +48,7 @@ const AssignedPlanList = ({ onStartWorkout }) => {
               icon="reader-outline"
               title="No plan yet"
               message={`Plans from ${coach?.name ?? 'a coach'} appear here. Until then, train your own way.`}
-              action={{ label: 'Start a workout', onPress: onStartWorkout }}
+              action={{ label: 'Start a workout', icon: 'play', onPress: onStartWorkout }}
             />
           }
         />

@@ -52,7 +52,7 @@ const ScheduleFormScreen = ({ route }) => {
 
   return (
     <FormScreen
-      title={workout.id ? 'Edit workout' : 'Schedule'}
+      title={workout.id ? 'Edit workout' : 'Schedule a workout'}
       form={form}
       submitLabel={workout.id ? 'Save' : 'Add to calendar'}
       onSubmit={saveWorkouts}

@@ -2,6 +2,7 @@ import { ActionButton, ScreenLayout, SegmentedControl, TabHeader } from '../../.
 import { useSession } from '../../../src/context/SessionContext';
 import { useStartWorkout } from '../../../src/hooks/workouts/useStartWorkout';
 import ScheduleView from '../../shared/schedule/ScheduleView';
+import { useRouteSection } from '../../shared/useRouteSection';
 import PersonalBestList from '../../shared/workouts/PersonalBestList';
 import WorkoutHistoryList from '../../shared/workouts/WorkoutHistoryList';
 import AssignedPlanList from './AssignedPlanList';
@@ -13,10 +14,11 @@ const SECTIONS = [
   { value: 'bests', label: 'Bests' },
 ];
 
-const TrainScreen = ({ navigation, route }) => {
+const TrainScreen = ({ navigation }) => {
   const { userId } = useSession();
   const { startWorkout, startScheduledWorkout, startPastWorkout } = useStartWorkout();
-  const section = route.params?.section ?? SECTIONS[0].value;
+  const sectionControl = useRouteSection(SECTIONS);
+  const section = sectionControl.value;
 
   return (
     <ScreenLayout
@@ -34,11 +36,7 @@ const TrainScreen = ({ navigation, route }) => {
             />
           }
         >
-          <SegmentedControl
-            options={SECTIONS}
-            value={section}
-            onChange={value => navigation.setParams({ section: value })}
-          />
+          <SegmentedControl {...sectionControl} />
         </TabHeader>
       }
     >

@@ -1,22 +1,12 @@
 import { FormDateField, FormScreen, FormTextField } from '../../../components';
-import fieldLimits from '../../../src/api/fieldLimits.json';
-import { createTextParser } from '../../../src/domain/fieldParsers';
-import { createPhoneParser } from '../../../src/domain/phoneInput';
+import { PROFILE_PARSERS } from '../../../src/domain/accounts/profileInputs';
 import { useProfileWrites } from '../../../src/hooks/account/useProfileWrites';
 import { useCurrentUser } from '../../../src/hooks/useCurrentUser';
 import { useClubToday } from '../../../src/hooks/useToday';
 import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
 
-const LIMITS = fieldLimits.ProfileInput;
-
 // With a maximum and no minimum, Android's date picker stops at 1970.
 const MIN_BIRTH_DATE = '1900-01-01';
-
-const PARSERS = {
-  name: createTextParser({ ...LIMITS.name, requiredMessage: 'Enter your name.' }),
-  phone: createPhoneParser(LIMITS.phone),
-  emergencyContact: createTextParser(LIMITS.emergencyContact),
-};
 
 const AccountFormScreen = () => {
   const { name, phone, birthDate, emergencyContact } = useCurrentUser();
@@ -24,7 +14,7 @@ const AccountFormScreen = () => {
   const today = useClubToday();
   const form = useValidatedForm({
     defaultValues: { name, phone, birthDate, emergencyContact },
-    parsers: PARSERS,
+    parsers: PROFILE_PARSERS,
   });
 
   return (

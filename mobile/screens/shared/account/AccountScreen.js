@@ -10,9 +10,10 @@ import { useSignOutAction } from '../../../src/hooks/account/useSignOutAction';
 import { useCurrentUserQuery } from '../../../src/hooks/useCurrentUser';
 import { formatFullDate } from '../../../src/utils/dates';
 import ConnectionsRow from '../../member/connections/ConnectionsRow';
+import CoachRow from './CoachRow';
 import DetailRow from './DetailRow';
 import IdentityCard from './IdentityCard';
-import MembershipSection from './MembershipSection';
+import MembershipDetails from './MembershipDetails';
 
 const AccountScreen = ({ navigation }) => {
   const { data: user, refetch } = useCurrentUserQuery();
@@ -31,19 +32,22 @@ const AccountScreen = ({ navigation }) => {
           }}
         />
         <RowGroup>
-          <DetailRow icon="call-outline" label="Phone" value={user.phone} />
+          <DetailRow icon="call" label="Phone" value={user.phone} />
           <DetailRow
-            icon="gift-outline"
+            icon="gift"
             label="Birth date"
             value={user.birthDate && formatFullDate(user.birthDate)}
           />
-          <DetailRow
-            icon="medkit-outline"
-            label="Emergency contact"
-            value={user.emergencyContact}
-          />
+          <DetailRow icon="medkit" label="Emergency contact" value={user.emergencyContact} />
         </RowGroup>
-        {user.membership && <MembershipSection user={user} />}
+        {user.membership && (
+          <>
+            <SectionHeading title="Membership" />
+            <MembershipDetails membership={user.membership}>
+              <CoachRow coach={user.coach} />
+            </MembershipDetails>
+          </>
+        )}
         {user.role === 'member' && <ConnectionsRow />}
         <ActionButton
           variant="danger"

@@ -1,11 +1,21 @@
-import { IconTile, ListRow } from '../../../components';
+import { AppText, IconTile, ListRow } from '../../../components';
 
-const DetailRow = ({ icon, label, value, placeholder = 'Not added' }) => (
+/** A `label` above its `value`. Other props go to the `ListRow`. */
+const DetailRow = ({ icon, label, value, placeholder = 'Not added', ...rowProps }) => (
   <ListRow
     leading={<IconTile icon={icon} tone={value ? 'primary' : 'neutral'} />}
     title={label}
-    subtitle={value ?? placeholder}
+    titleVariant="caption"
+    titleColor="textSubtle"
+    subtitle={
+      value ? (
+        <AppText variant="bodyStrong">{value}</AppText>
+      ) : (
+        <AppText color="textSubtle">{placeholder}</AppText>
+      )
+    }
     subtitleLineLimit={0}
+    {...rowProps}
   />
 );
 

@@ -17,6 +17,7 @@ import { useAsyncAction } from '../../../src/hooks/useAsyncAction';
 import ImageSourceSheet from '../images/ImageSourceSheet';
 import ImageViewer from '../images/ImageViewer';
 import UserPhoto from '../images/UserPhoto';
+import UserName from './UserName';
 
 const REMOVAL_CONFIRMATION = {
   title: 'Remove your photo?',
@@ -30,7 +31,7 @@ const IdentityCard = ({ user }) => {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const upload = useImageUpload(saveAvatar);
   const picker = useImagePicker(upload.startUpload);
-  const removal = useAsyncAction({
+  const removeAction = useAsyncAction({
     action: removeAvatar,
     confirmation: REMOVAL_CONFIRMATION,
     failureTitle: 'Couldn’t remove your photo',
@@ -48,7 +49,7 @@ const IdentityCard = ({ user }) => {
           photo
         )}
         <Column isFlexible>
-          <AppText variant="heading">{user.name}</AppText>
+          <UserName name={user.name} />
           <AppText variant="caption" color="textSubtle">
             {user.email}
           </AppText>
@@ -62,7 +63,7 @@ const IdentityCard = ({ user }) => {
             variant="tonal"
             icon="camera-outline"
             label={user.avatarUrl ? 'Change photo' : 'Add photo'}
-            isLoading={upload.isUploading || removal.isRunning}
+            isLoading={upload.isUploading || removeAction.isRunning}
             onPress={picker.openSheet}
           />
         </Column>
@@ -71,8 +72,8 @@ const IdentityCard = ({ user }) => {
             label="Remove"
             accessibilityLabel="Remove photo"
             color="textSubtle"
-            isDisabled={upload.isUploading || removal.isRunning}
-            onPress={removal.run}
+            isDisabled={upload.isUploading || removeAction.isRunning}
+            onPress={removeAction.run}
           />
         )}
       </Row>

@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import { useThreadReading } from '../../../src/hooks/chat/useThreadReading';
 import { useTimeline } from '../../../src/hooks/chat/useTimeline';
+import { getFirstName } from '../../../src/utils/text';
 import MessageComposer from './MessageComposer';
 import ThreadHeader from './ThreadHeader';
 import Timeline from './Timeline';
@@ -19,7 +20,7 @@ const EmptyThread = ({ thread, onCompose }) => (
     <EmptyState
       icon="chatbubble-ellipses-outline"
       title="No messages yet"
-      message={`Only you and ${thread.peer.name} can read this chat.`}
+      message={`Only you and ${getFirstName(thread.peer.name)} can read this chat.`}
       action={
         thread.isOpen && { label: 'Write a message', icon: 'create-outline', onPress: onCompose }
       }
@@ -40,9 +41,7 @@ const ChatThreadScreen = ({ thread, hasBackButton = false, headerAction }) => {
   return (
     <ScreenLayout
       header={<ThreadHeader thread={thread} hasBackButton={hasBackButton} action={headerAction} />}
-      offlineMessage={
-        thread.isOpen ? 'You’re offline. Messages will send when you’re back.' : undefined
-      }
+      offlineMessage={thread.isOpen ? 'You’re offline. Messages will send later.' : undefined}
       footer={
         thread.isOpen ? (
           <MessageComposer ref={composerRef} thread={thread} onEnqueued={scrollToNewest} />

@@ -1,12 +1,13 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { AppText, Column, IconButton, Row } from '../../../components';
+import { IconButton, Row } from '../../../components';
 import { getMessageLength, MAX_MESSAGE_LENGTH } from '../../../src/domain/chat/messages';
 import { useMessageDraft } from '../../../src/hooks/chat/useMessageDraft';
 import { useMessageWrites } from '../../../src/hooks/chat/useQueuedMessages';
 import { useImagePicker } from '../../../src/hooks/images/useImagePicker';
 import { useAsyncAction } from '../../../src/hooks/useAsyncAction';
+import { useDiscardConfirmation } from '../../../src/hooks/useDiscardConfirmation';
 import {
   MAX_FONT_SCALE,
   radii,
@@ -15,9 +16,11 @@ import {
   useAppTheme,
   useThemedStyles,
 } from '../../../src/theme';
-import AuthorizedImage from '../images/AuthorizedImage';
 import ImageSourceSheet from '../images/ImageSourceSheet';
+import AttachmentPreview from './AttachmentPreview';
 import LengthCounter from './LengthCounter';
+
+const DISCARD_CONFIRMATION = { title: 'Discard this photo?', message: 'It hasn’t been sent yet.' };
 
 /** `ref` receives `{focusInput, restoreText}`. */
 const MessageComposer = ({ ref, thread, onEnqueued }) => {
@@ -28,6 +31,8 @@ const MessageComposer = ({ ref, thread, onEnqueued }) => {
   const [imageUri, setImageUri] = useState(null);
   const picker = useImagePicker(setImageUri);
   const inputRef = useRef(null);
+  // The text persists as a draft, but the picked file is temporary.
+  useDiscardConfirmation(imageUri !== null, DISCARD_CONFIRMATION);
 
   const focusInput = () => inputRef.current?.focus();
   const restoreText = restoredText => {
@@ -59,27 +64,7 @@ const MessageComposer = ({ ref, thread, onEnqueued }) => {
 
   return (
     <>
-      {imageUri && (
-        <Row gap="md">
-          <AuthorizedImage
-            image={{ uri: imageUri }}
-            label="Attached photo"
-            style={styles.attachment}
-          />
-          <Column isFlexible>
-            <AppText variant="bodyStrong">Photo attached</AppText>
-            <AppText variant="caption" color="textSubtle">
-              Add a caption, or just send it.
-            </AppText>
-          </Column>
-          <IconButton
-            icon="close-circle"
-            color="textSubtle"
-            label="Remove photo"
-            onPress={() => setImageUri(null)}
-          />
-        </Row>
-      )}
+      {imageUri && <AttachmentPreview uri={imageUri} onRemove={() => setImageUri(null)} />}
       <Row align="flex-end">
         <IconButton
           icon="image-outline"
@@ -117,7 +102,6 @@ const MessageComposer = ({ ref, thread, onEnqueued }) => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    attachment: { width: 56, height: 56, borderRadius: radii.control },
     attachButton: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
     input: {
       flex: 1,

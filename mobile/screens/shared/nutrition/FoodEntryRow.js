@@ -1,14 +1,13 @@
 import { AppText, Column, ListRow, SyncBadge } from '../../../components';
 import { formatKcal, MACROS } from '../../../src/domain/nutrition/macros';
 import { formatNumber } from '../../../src/utils/numbers';
+import { joinDetails } from '../../../src/utils/text';
 
 const formatPortion = entry =>
-  [
+  joinDetails([
     `${formatNumber(entry.grams)} g`,
-    ...MACROS.map(
-      ({ field, abbreviation }) => `${abbreviation}\u00A0${formatNumber(entry[field])}`,
-    ),
-  ].join(' · ');
+    ...MACROS.map(({ field, abbreviation }) => `${abbreviation} ${formatNumber(entry[field])}`),
+  ]);
 
 const FoodEntryRow = ({ entry, onPress }) => (
   <ListRow

@@ -1,14 +1,8 @@
-import { Column, FormNumberField, Row } from '../../../components';
 import { MACROS } from '../../../src/domain/nutrition/macros';
+import NumberFieldRow from '../forms/NumberFieldRow';
 
-const MacroFields = fieldProps => (
-  <Row align="flex-start">
-    {MACROS.map(({ field, label }) => (
-      <Column key={field} isFlexible>
-        <FormNumberField name={field} label={label} unit="g" {...fieldProps} />
-      </Column>
-    ))}
-  </Row>
-);
+const FIELDS = MACROS.map(({ field, label }) => ({ name: field, label }));
+
+const MacroFields = fieldProps => <NumberFieldRow fields={FIELDS} unit="g" {...fieldProps} />;
 
 export default MacroFields;

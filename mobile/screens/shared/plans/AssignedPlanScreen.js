@@ -49,9 +49,10 @@ const AssignedPlanScreen = ({ navigation, route }) => {
   const renderUnassignedState = () => (
     <EmptyState
       icon="reader-outline"
+      tone="neutral"
       title="No longer assigned"
       message="This plan was taken off the list. Its logged workouts are still in the history."
-      action={{ label: 'Go back', variant: 'tonal', onPress: navigation.goBack }}
+      action={{ label: 'Go back', onPress: navigation.goBack }}
     />
   );
 

@@ -28,7 +28,7 @@ const GoalList = ({ memberId, onAdd, onSelect }) => {
       title="No goals yet"
       message={
         onAdd
-          ? 'Aim for a measurement or a personal best, and watch the gap close.'
+          ? 'Pick a measurement or a personal best to aim for.'
           : 'Goals appear here once your client sets one.'
       }
       action={onAdd && { label: 'Set a goal', icon: 'add', onPress: onAdd }}
@@ -36,7 +36,7 @@ const GoalList = ({ memberId, onAdd, onSelect }) => {
   );
 
   return (
-    <QueryBoundary query={goalsQuery} subject="the goals" skeleton={SKELETON}>
+    <QueryBoundary query={goalsQuery} subject="goals" skeleton={SKELETON}>
       {goals => (
         <RecordList
           isGrouped={false}

@@ -33,7 +33,7 @@ const MeasurementHistory = ({ memberId, metric, onAdd, onEdit }) => {
   );
 
   return (
-    <QueryBoundary query={historyQuery} subject="the measurements" skeleton={SKELETON}>
+    <QueryBoundary query={historyQuery} subject="measurements" skeleton={SKELETON}>
       {measurements => (
         <RecordList
           items={sortNewestFirst(measurements)}

@@ -11,7 +11,7 @@ const MeasurementSection = ({ memberId, metric, onMetricChange, onAdd, onEdit })
     <View style={styles.metrics}>
       <ChipGroup
         isScrollable
-        label="Metric"
+        label="Measurement"
         options={BODY_METRIC_OPTIONS}
         value={metric}
         onChange={onMetricChange}

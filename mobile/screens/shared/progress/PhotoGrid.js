@@ -1,38 +1,13 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ActionButton, AppText, Column, RecordList, Row } from '../../../components';
+import { RecordList } from '../../../components';
 import { sortNewestFirst } from '../../../src/domain/progress/ordering';
 import { buildPhotoRows, POSE_LABELS } from '../../../src/domain/progress/photos';
-import { spacing } from '../../../src/theme';
 import { formatLongDate } from '../../../src/utils/dates';
 import ImageViewer from '../images/ImageViewer';
+import ComparisonBar from './ComparisonBar';
 import PhotoComparisonSheet from './PhotoComparisonSheet';
 import PhotoGridRow from './PhotoGridRow';
-
-const ComparisonBar = ({ isSelecting, selectedCount, onStart, onCancel }) => {
-  const prompt = selectedCount === 0 ? 'Tap the first photo.' : 'Now tap the second photo.';
-  return (
-    <Row style={styles.comparisonBar}>
-      <Column isFlexible>
-        <AppText color={isSelecting ? 'primary' : 'textSubtle'} aria-live="polite">
-          {isSelecting ? prompt : 'See two side by side.'}
-        </AppText>
-      </Column>
-      {isSelecting ? (
-        <ActionButton isCompact variant="tonal" label="Cancel" onPress={onCancel} />
-      ) : (
-        <ActionButton
-          isCompact
-          variant="tonal"
-          icon="swap-horizontal"
-          label="Compare"
-          onPress={onStart}
-        />
-      )}
-    </Row>
-  );
-};
 
 /** A press opens a photo or, after Compare, selects it. */
 const PhotoGrid = ({ photos, query, emptyState, onEdit }) => {
@@ -102,9 +77,5 @@ const PhotoGrid = ({ photos, query, emptyState, onEdit }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  comparisonBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});
 
 export default PhotoGrid;

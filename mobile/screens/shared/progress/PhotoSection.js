@@ -13,15 +13,15 @@ const PhotoSection = ({ memberId, onAdd, onEdit }) => {
       title="No photos yet"
       message={
         onAdd
-          ? 'Photos show what the scale can’t. Only you and your coach can see them.'
+          ? 'See what the scale can’t show. Photos stay private to you and your coach.'
           : 'Photos appear here once your client adds one.'
       }
-      action={onAdd && { label: 'Add your first photo', icon: 'add', onPress: onAdd }}
+      action={onAdd && { label: 'Add a photo', icon: 'add', onPress: onAdd }}
     />
   );
 
   return (
-    <QueryBoundary query={photosQuery} subject="the photos" skeleton={SKELETON}>
+    <QueryBoundary query={photosQuery} subject="photos" skeleton={SKELETON}>
       {photos => (
         <PhotoGrid photos={photos} query={photosQuery} emptyState={emptyState} onEdit={onEdit} />
       )}

@@ -2,8 +2,7 @@ import {
   ActionButton,
   AppHeader,
   AppText,
-  IconTile,
-  ListRow,
+  LinkButton,
   QueryBoundary,
   RowGroup,
   ScreenLayout,
@@ -15,9 +14,10 @@ import { useSession } from '../../../src/context/SessionContext';
 import { describePlanItems } from '../../../src/domain/coaching/plans';
 import { formatReminder } from '../../../src/domain/coaching/schedule';
 import { useScheduledWorkout } from '../../../src/hooks/coaching/useSchedule';
-import { useToday } from '../../../src/hooks/useToday';
-import { formatLongDate, formatTime, toDateKey } from '../../../src/utils/dates';
+import { formatLongDate, formatTime } from '../../../src/utils/dates';
+import DetailRow from '../account/DetailRow';
 import PlanItemList from '../plans/PlanItemList';
+import CancelWorkoutButton from './CancelWorkoutButton';
 import ScheduledWorkoutActions from './ScheduledWorkoutActions';
 import { SCHEDULE_STATUSES } from './scheduleStatuses';
 
@@ -25,9 +25,17 @@ const ScheduledWorkoutScreen = ({ navigation, route }) => {
   const { userId } = useSession();
   const { workoutId, memberId = userId } = route.params;
   const workoutQuery = useScheduledWorkout(memberId, workoutId);
-  const today = useToday();
+  const workout = workoutQuery.data;
+  const isEditable = memberId === userId && ['planned', 'missed'].includes(workout?.status);
+  const editButton = (
+    <LinkButton
+      label="Edit"
+      accessibilityLabel="Edit workout"
+      onPress={() => navigation.navigate('ScheduleForm', { workout })}
+    />
+  );
 
-  const renderWorkout = workout => {
+  const renderWorkout = () => {
     const { title, startsAt, reminderMinutes, status, logId, items } = workout;
     const { label, tone } = SCHEDULE_STATUSES[status];
     return (
@@ -36,17 +44,17 @@ const ScheduledWorkoutScreen = ({ navigation, route }) => {
           {title}
         </AppText>
         <RowGroup>
-          <ListRow
-            leading={<IconTile icon="calendar" />}
-            title={formatLongDate(startsAt)}
-            subtitle={formatTime(startsAt)}
+          <DetailRow
+            icon="calendar"
+            label={formatLongDate(startsAt)}
+            value={formatTime(startsAt)}
             trailing={<StatusBadge label={label} tone={tone} />}
           />
           {status === 'planned' && (
-            <ListRow
-              leading={<IconTile icon="notifications" />}
-              title="Reminder"
-              subtitle={formatReminder(reminderMinutes)}
+            <DetailRow
+              icon="notifications"
+              label="Reminder"
+              value={formatReminder(reminderMinutes)}
             />
           )}
         </RowGroup>
@@ -56,21 +64,22 @@ const ScheduledWorkoutScreen = ({ navigation, route }) => {
             onPress={() => navigation.navigate('WorkoutLog', { memberId, logId })}
           />
         )}
-        {memberId === userId && ['planned', 'missed'].includes(status) && (
-          <ScheduledWorkoutActions workout={workout} isPast={toDateKey(startsAt) < today} />
-        )}
         {items.length > 0 && (
           <>
             <SectionHeading title="Targets" detail={describePlanItems(items)} />
             <PlanItemList memberId={memberId} items={items} />
           </>
         )}
+        {isEditable && <CancelWorkoutButton workoutId={workoutId} />}
       </ScrollContent>
     );
   };
 
   return (
-    <ScreenLayout header={<AppHeader title="Scheduled workout" />}>
+    <ScreenLayout
+      header={<AppHeader title="Scheduled workout" action={isEditable && editButton} />}
+      footer={isEditable && <ScheduledWorkoutActions workout={workout} />}
+    >
       <QueryBoundary query={workoutQuery} subject="this workout">
         {renderWorkout}
       </QueryBoundary>

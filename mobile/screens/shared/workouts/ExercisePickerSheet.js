@@ -62,7 +62,7 @@ const ExercisePickerSheet = ({
 
   return (
     <BottomSheet title={title} isFullHeight onClose={onClose}>
-      <QueryBoundary query={exercisesQuery} subject="the exercises">
+      <QueryBoundary query={exercisesQuery} subject="exercises">
         {exercises => (
           <>
             <Column gap="md" style={styles.filters}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment';
 import { useState } from 'react';
 
 import {
@@ -13,27 +12,27 @@ import {
 } from '../../../components';
 import { filterBySearch } from '../../../src/domain/search';
 import { formatSet, METRIC_FORMATS } from '../../../src/domain/workouts/formatting';
+import { isRecentResult, sortByLatestBest } from '../../../src/domain/workouts/recentProgress';
 import { useTrainingProgress } from '../../../src/hooks/workouts/useTrainingProgress';
 import { formatDayInline } from '../../../src/utils/dates';
+import { joinDetails } from '../../../src/utils/text';
 import ExerciseIcon from './ExerciseIcon';
 import RecordHeroCard from './RecordHeroCard';
 import ResultValue from './ResultValue';
-
-const RECENT_RECORD_DAYS = 10;
 
 const describeSource = ({ metric, best }) =>
   metric === 'est1rm' ? formatSet(best.set) : METRIC_FORMATS[metric].bestLabel;
 
 const PersonalBestRow = ({ progress, onPress }) => {
   const { exercise, metric, best } = progress;
-  const isRecent = moment().diff(best.date, 'days') < RECENT_RECORD_DAYS;
+  const isRecent = isRecentResult(best);
   return (
     <ListRow
       leading={
         <ExerciseIcon exercise={exercise} metric={metric} isRecord={isRecent && best.isRecord} />
       }
       title={exercise.name}
-      subtitle={`${describeSource(progress)} · ${formatDayInline(best.date)}`}
+      subtitle={joinDetails([describeSource(progress), formatDayInline(best.date)])}
       trailing={<ResultValue metric={metric} result={best} isGainVisible={isRecent} />}
       onPress={onPress}
     />
@@ -43,10 +42,8 @@ const PersonalBestRow = ({ progress, onPress }) => {
 const SearchableBests = ({ memberId, query }) => {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const progressList = [...query.data.values()].sort(
-    (left, right) => right.best.date - left.best.date,
-  );
-  const latest = progressList.find(progress => progress.personalBest);
+  const progressList = sortByLatestBest(query.data);
+  const latestProgress = progressList.find(progress => progress.personalBest);
   const openHistory = ({ exercise }) =>
     navigation.navigate('ExerciseHistory', { memberId, exerciseId: exercise.id });
 
@@ -60,13 +57,13 @@ const SearchableBests = ({ memberId, query }) => {
       )}
       header={
         <>
-          {latest && searchText === '' && (
+          {latestProgress && searchText === '' && (
             <RecordHeroCard
-              overline={`Latest best · ${formatDayInline(latest.best.date)}`}
-              metric={latest.metric}
-              value={latest.best.value}
-              caption={`${latest.exercise.name} · ${describeSource(latest)}`}
-              onPress={() => openHistory(latest)}
+              overline={`Latest best · ${formatDayInline(latestProgress.best.date)}`}
+              metric={latestProgress.metric}
+              value={latestProgress.best.value}
+              caption={`${latestProgress.exercise.name} · ${describeSource(latestProgress)}`}
+              onPress={() => openHistory(latestProgress)}
             />
           )}
           <SearchField
@@ -99,7 +96,13 @@ const PersonalBestList = ({ memberId, onStartWorkout }) => {
                   ? 'Log your first workout to set the numbers you’ll be chasing.'
                   : 'They appear here after the first logged workout.'
               }
-              action={onStartWorkout && { label: 'Start a workout', onPress: onStartWorkout }}
+              action={
+                onStartWorkout && {
+                  label: 'Start a workout',
+                  icon: 'play',
+                  onPress: onStartWorkout,
+                }
+              }
             />
           </ScrollContent>
         )

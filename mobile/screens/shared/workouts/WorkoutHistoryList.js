@@ -13,21 +13,22 @@ import { listLogRecords } from '../../../src/domain/workouts/exerciseProgress';
 import { computeDurationMinutes, getLogTitle } from '../../../src/domain/workouts/logs';
 import { useTrainingProgress } from '../../../src/hooks/workouts/useTrainingProgress';
 import { useWorkoutLogs } from '../../../src/hooks/workouts/useWorkoutLogs';
-import { formatDay } from '../../../src/utils/dates';
+import { formatDay, formatMinutes } from '../../../src/utils/dates';
 import { formatCount } from '../../../src/utils/numbers';
+import { joinDetails } from '../../../src/utils/text';
 import RecordCountBadge from './RecordCountBadge';
 
 const WorkoutLogRow = ({ log, recordCount, onPress }) => {
   const details = [
     formatDay(log.startedAt),
-    `${computeDurationMinutes(log)} min`,
+    formatMinutes(computeDurationMinutes(log)),
     formatCount(log.sets.length, 'set'),
   ];
   return (
     <ListRow
       leading={<IconTile icon="barbell" />}
       title={getLogTitle(log)}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         log.syncStatus ? (
           <SyncBadge syncStatus={log.syncStatus} />
@@ -72,7 +73,7 @@ const WorkoutHistoryList = ({ memberId, onLogPastWorkout }) => {
                   ? 'Every workout you finish lands here. Trained recently? Add it now.'
                   : 'Finished workouts appear here.'
               }
-              action={action}
+              action={action && { ...action, icon: 'add' }}
             />
           }
         />

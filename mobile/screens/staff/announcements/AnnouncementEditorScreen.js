@@ -59,7 +59,7 @@ const AnnouncementEditorScreen = ({ route }) => {
         }
       }
     >
-      <FormTextField name="title" label="Title" placeholder="Holiday opening hours" />
+      <FormTextField name="title" label="Title" placeholder="e.g. Holiday opening hours" />
       <FormTextField name="body" label="Message" multiline rows={8} />
       <RowGroup>
         <FormSwitchField

@@ -48,7 +48,7 @@ const StaffAnnouncementsScreen = ({ navigation }) => {
             renderItem={item => (
               <StaffAnnouncementRow announcement={item} onPress={() => openEditor(item)} />
             )}
-            header={announcements.length > 0 && <ActionButton {...newAction} />}
+            header={announcements.length > 0 && <ActionButton variant="tonal" {...newAction} />}
             emptyState={
               <EmptyState
                 icon="megaphone-outline"

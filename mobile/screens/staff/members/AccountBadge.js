@@ -1,6 +1,6 @@
 import { StatusBadge } from '../../../components';
 import { getEffectiveStatus } from '../../../src/domain/membership';
-import MembershipBadge from '../../shared/account/MembershipBadge';
+import { MEMBERSHIP_BADGES } from '../../shared/account/MembershipBadge';
 
 const INVITATION_BADGES = {
   sent: { label: 'Invited', icon: 'mail' },
@@ -15,7 +15,9 @@ const AccountBadge = ({ account: { isActive, invitation, membership }, today }) 
   if (invitation) {
     return <StatusBadge {...INVITATION_BADGES[invitation.status]} />;
   }
-  return <MembershipBadge status={membership ? getEffectiveStatus(membership, today) : 'active'} />;
+  const status = membership ? getEffectiveStatus(membership, today) : 'active';
+  const { label, tone } = MEMBERSHIP_BADGES[status];
+  return <StatusBadge label={label} tone={tone} />;
 };
 
 export default AccountBadge;

@@ -15,7 +15,7 @@ const WARNINGS_BY_ROLE = {
 const ActivationButton = ({ account }) => {
   const { userId } = useSession();
   const { deactivateAccount, reactivateAccount } = useAccountActions();
-  const deactivation = useAsyncAction({
+  const deactivateAction = useAsyncAction({
     action: () => deactivateAccount(account.id),
     confirmation: {
       title: `Deactivate ${account.name}?`,
@@ -26,7 +26,7 @@ const ActivationButton = ({ account }) => {
     failureTitle: 'Couldn’t deactivate the account',
     errorMessages: ACCOUNT_ERROR_MESSAGES,
   });
-  const reactivation = useAsyncAction({
+  const reactivateAction = useAsyncAction({
     action: () => reactivateAccount(account.id),
     failureTitle: 'Couldn’t reactivate the account',
   });
@@ -35,14 +35,14 @@ const ActivationButton = ({ account }) => {
     <ActionButton
       variant="danger"
       label="Deactivate account"
-      isLoading={deactivation.isRunning}
-      onPress={deactivation.run}
+      isLoading={deactivateAction.isRunning}
+      onPress={deactivateAction.run}
     />
   ) : (
     <ActionButton
       label="Reactivate account"
-      isLoading={reactivation.isRunning}
-      onPress={reactivation.run}
+      isLoading={reactivateAction.isRunning}
+      onPress={reactivateAction.run}
     />
   );
 };

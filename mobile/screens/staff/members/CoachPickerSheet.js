@@ -44,7 +44,7 @@ const CoachPickerSheet = ({ selectedId, onSelect, onClose }) => {
 
   return (
     <BottomSheet title="Choose a coach" onClose={onClose}>
-      <QueryBoundary query={coachesQuery} subject="the coaches" skeleton={{ rowCount: 3 }}>
+      <QueryBoundary query={coachesQuery} subject="coaches" skeleton={{ rowCount: 3 }}>
         {coaches => (
           <RecordList
             items={coaches}
@@ -63,7 +63,7 @@ const CoachPickerSheet = ({ selectedId, onSelect, onClose }) => {
                 icon="people-outline"
                 title="No coaches yet"
                 message="Invite a coach, then assign them here."
-                action={{ label: 'Invite a coach', onPress: inviteCoach }}
+                action={{ label: 'Invite a coach', icon: 'person-add', onPress: inviteCoach }}
               />
             }
           />

@@ -20,7 +20,7 @@ const InvitationEmailScreen = ({ route }) => {
       errorMessages={ACCOUNT_ERROR_MESSAGES}
     >
       <FormEmailField
-        hint="We’ll send a new invitation here. The earlier one stops working."
+        hint="We’ll send a new invitation to this address. The earlier one stops working."
         autoComplete="off"
         enterKeyHint="done"
       />

@@ -29,7 +29,7 @@ const InvitationNotice = ({ account: { id, email, invitation } }) => {
               title: 'New invitation sent',
               message: 'Earlier links no longer work.',
             }
-          : { tone: 'danger', title: FAILURE_TITLE, message: 'The mail server didn’t accept it.' },
+          : { tone: 'danger', title: FAILURE_TITLE, message: 'Check the address and try again.' },
       );
     },
     failureTitle: FAILURE_TITLE,

@@ -1,8 +1,6 @@
 import {
   AppHeader,
-  IconTile,
   InlineNotice,
-  ListRow,
   QueryBoundary,
   RowGroup,
   ScreenLayout,
@@ -12,9 +10,9 @@ import {
 } from '../../../components';
 import { ROLE_LABELS } from '../../../src/domain/accounts/formatting';
 import { useAccount } from '../../../src/hooks/accounts/useAccounts';
-import AccountIdentity from './AccountIdentity';
+import DetailRow from '../../shared/account/DetailRow';
+import UserIdentity from '../../shared/account/UserIdentity';
 import ActivationButton from './ActivationButton';
-import CoachSection from './CoachSection';
 import InvitationNotice from './InvitationNotice';
 import MembershipSection from './MembershipSection';
 
@@ -30,7 +28,7 @@ const MemberDetailScreen = ({ route }) => {
   return (
     <ScreenLayout
       header={<AppHeader title="Account" />}
-      offlineMessage="You’re offline. Changes need a connection."
+      offlineMessage="You’re offline. Saving needs a connection."
     >
       <QueryBoundary
         query={accountQuery}
@@ -40,36 +38,22 @@ const MemberDetailScreen = ({ route }) => {
         {account => (
           <ScrollContent onRefresh={accountQuery.refetch}>
             <SurfaceCard>
-              <AccountIdentity
-                account={account}
-                subtitle={ROLE_LABELS[account.role]}
-                photoSize={64}
-              />
+              <UserIdentity user={account} subtitle={ROLE_LABELS[account.role]} />
             </SurfaceCard>
             {!account.isActive && (
               <InlineNotice
                 tone="danger"
                 icon="ban"
                 title="Account deactivated"
-                message="They can’t sign in or use a pass. Their data is kept."
+                message="They can’t sign in or use their pass. Nothing of theirs has been deleted."
               />
             )}
             {account.isActive && account.invitation && <InvitationNotice account={account} />}
-            {account.membership && (
-              <>
-                <MembershipSection account={account} />
-                <CoachSection account={account} />
-              </>
-            )}
+            {account.membership && <MembershipSection account={account} />}
             <SectionHeading title="Contact" />
             <RowGroup>
               {CONTACT_FIELDS.filter(({ name }) => account[name]).map(({ name, label, icon }) => (
-                <ListRow
-                  key={name}
-                  leading={<IconTile icon={icon} tone="neutral" />}
-                  title={account[name]}
-                  subtitle={label}
-                />
+                <DetailRow key={name} icon={icon} label={label} value={account[name]} />
               ))}
             </RowGroup>
             <ActivationButton account={account} />

@@ -23,17 +23,17 @@ const EMPTY_STATES = {
   active: {
     icon: 'card-outline',
     title: 'No active memberships',
-    message: 'Members with a valid pass show up here.',
+    message: 'Members with a valid pass appear here.',
   },
   ending_soon: {
     icon: 'calendar-outline',
     title: 'Nothing ends soon',
-    message: 'Memberships show up here two weeks before they end.',
+    message: 'Memberships appear here two weeks before they end.',
   },
   inactive: {
     icon: 'checkmark-circle-outline',
     title: 'No inactive members',
-    message: 'Frozen, expired, cancelled and deactivated members show up here.',
+    message: 'Frozen, expired, cancelled and deactivated members appear here.',
   },
 };
 
@@ -57,12 +57,14 @@ const MemberList = ({ searchText, filter, onInvite }) => {
   ) : (
     <EmptyState
       {...EMPTY_STATES[filter]}
-      action={filter === 'members' && { label: 'Invite a member', onPress: onInvite }}
+      action={
+        filter === 'members' && { label: 'Invite a member', icon: 'person-add', onPress: onInvite }
+      }
     />
   );
 
   return (
-    <QueryBoundary query={accountsQuery} subject="the members" skeleton={{ rowCount: 8 }}>
+    <QueryBoundary query={accountsQuery} subject="members" skeleton={{ rowCount: 8 }}>
       {accounts => (
         <RecordList
           // A new key scrolls back to the first row.

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconTile, LinkButton, ListRow, RowGroup, SectionHeading } from '../../../components';
+import { IconTile, LinkButton, ListRow, SectionHeading } from '../../../components';
 import { useToastQueue } from '../../../src/context/ToastQueueContext';
-import { getEffectiveStatus } from '../../../src/domain/membership';
 import { useAccountActions } from '../../../src/hooks/accounts/useAccountActions';
 import { useAsyncAction } from '../../../src/hooks/useAsyncAction';
-import { useClubToday } from '../../../src/hooks/useToday';
-import { formatFullDate } from '../../../src/utils/dates';
-import MembershipBadge from '../../shared/account/MembershipBadge';
+import MembershipDetails from '../../shared/account/MembershipDetails';
+import CoachAssignmentRow from './CoachAssignmentRow';
 
 const ROTATION_CONFIRMATION = {
   title: 'Replace the pass code?',
@@ -17,15 +15,14 @@ const ROTATION_CONFIRMATION = {
   isDestructive: true,
 };
 
-const MembershipSection = ({ account: { id, membership } }) => {
+const MembershipSection = ({ account: { id, membership, coach } }) => {
   const navigation = useNavigation();
-  const today = useClubToday();
   const { enqueueToast } = useToastQueue();
   const { rotatePassCode } = useAccountActions();
-  const rotation = useAsyncAction({
+  const rotateAction = useAsyncAction({
     action: async () => {
       await rotatePassCode(id);
-      enqueueToast({ tone: 'success', title: 'Pass code replaced' });
+      enqueueToast({ title: 'Pass code replaced' });
     },
     confirmation: ROTATION_CONFIRMATION,
     failureTitle: 'Couldn’t replace the pass code',
@@ -41,18 +38,8 @@ const MembershipSection = ({ account: { id, membership } }) => {
           onPress: () => navigation.navigate('MembershipForm', { userId: id, membership }),
         }}
       />
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon="card" />}
-          title={membership.planName}
-          subtitle="Plan"
-          trailing={<MembershipBadge status={getEffectiveStatus(membership, today)} />}
-        />
-        <ListRow
-          leading={<IconTile icon="calendar" />}
-          title={membership.endDate ? `Until ${formatFullDate(membership.endDate)}` : 'No end date'}
-          subtitle={`From ${formatFullDate(membership.startDate)}`}
-        />
+      <MembershipDetails membership={membership}>
+        <CoachAssignmentRow accountId={id} coach={coach} />
         <ListRow
           leading={<IconTile icon="qr-code" />}
           title="Pass code"
@@ -61,12 +48,12 @@ const MembershipSection = ({ account: { id, membership } }) => {
             <LinkButton
               label="Replace"
               accessibilityLabel="Replace pass code"
-              isDisabled={rotation.isRunning}
-              onPress={rotation.run}
+              isDisabled={rotateAction.isRunning}
+              onPress={rotateAction.run}
             />
           }
         />
-      </RowGroup>
+      </MembershipDetails>
     </>
   );
 };

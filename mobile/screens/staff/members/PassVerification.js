@@ -9,7 +9,7 @@ import {
 } from '../../../components';
 import { formatMembershipSummary } from '../../../src/domain/accounts/formatting';
 import { useClubToday } from '../../../src/hooks/useToday';
-import AccountIdentity from './AccountIdentity';
+import UserIdentity from '../../shared/account/UserIdentity';
 import PassVerdict from './PassVerdict';
 
 const PassVerification = ({ query, onDismiss }) => {
@@ -33,8 +33,8 @@ const PassVerification = ({ query, onDismiss }) => {
           <PassVerdict isValid={isValid} reason={reason} />
           {member && (
             <SurfaceCard onPress={() => openAccount(member.id)}>
-              <AccountIdentity
-                account={member}
+              <UserIdentity
+                user={member}
                 subtitle={formatMembershipSummary(member.membership, today)}
                 photoSize={96}
               />

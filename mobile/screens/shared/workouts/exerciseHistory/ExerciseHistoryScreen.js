@@ -35,8 +35,8 @@ const ExerciseHistoryScreen = ({ navigation, route }) => {
               <EmptyState
                 icon="analytics-outline"
                 title="No sets logged yet"
-                message="Finish a workout with this exercise to start its chart and set a record."
-                action={{ label: 'Go back', variant: 'tonal', onPress: navigation.goBack }}
+                message="The chart starts with the first workout that has this exercise."
+                action={{ label: 'Go back', onPress: navigation.goBack }}
               />
             </ScrollContent>
           )

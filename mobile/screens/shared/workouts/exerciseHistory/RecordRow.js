@@ -1,6 +1,7 @@
 import { ListRow } from '../../../../components';
 import { formatSet } from '../../../../src/domain/workouts/formatting';
 import { formatDay } from '../../../../src/utils/dates';
+import { joinDetails } from '../../../../src/utils/text';
 import ExerciseIcon from '../ExerciseIcon';
 import ResultValue from '../ResultValue';
 
@@ -13,7 +14,7 @@ const RecordRow = ({ result, progress: { exercise, metric, best }, onOpenLog }) 
     <ListRow
       leading={<ExerciseIcon exercise={exercise} metric={metric} isRecord={result.isRecord} />}
       title={formatDay(result.date)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={<ResultValue metric={metric} result={result} />}
       onPress={() => onOpenLog(result.logId)}
     />

@@ -4,13 +4,14 @@ import {
   formatMetricValue,
   formatSet,
 } from '../../../../src/domain/workouts/formatting';
+import { joinDetails } from '../../../../src/utils/text';
 import ExerciseIcon from '../ExerciseIcon';
 import RecordHeroCard from '../RecordHeroCard';
 import ResultValue from '../ResultValue';
 
 const describeRecord = ({ metric, result }, describeChange) => {
   const change = result.previousBest ? describeChange(result.previousBest) : 'First record';
-  return metric === 'est1rm' ? `${formatSet(result.set)} · ${change}` : change;
+  return joinDetails([metric === 'est1rm' && formatSet(result.set), change]);
 };
 
 /** The personal bests of one workout, each with its old and new value. */

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  AppIcon,
   AppText,
   Column,
   ListRow,
   RowGroup,
   SectionHeading,
   StatStrip,
-  SurfaceCard,
 } from '../../../../components';
 import { findLogRecord, listLogRecords } from '../../../../src/domain/workouts/exerciseProgress';
 import { formatSet } from '../../../../src/domain/workouts/formatting';
@@ -20,34 +18,10 @@ import {
 } from '../../../../src/domain/workouts/logs';
 import { formatLongDate, formatMinutes, formatTime } from '../../../../src/utils/dates';
 import { formatNumber } from '../../../../src/utils/numbers';
+import { joinDetails } from '../../../../src/utils/text';
 import ExerciseIcon from '../ExerciseIcon';
+import NoteCard from './NoteCard';
 import WorkoutRecords from './WorkoutRecords';
-
-const NoteCard = ({ note, onEdit }) => {
-  if (note) {
-    return (
-      <SurfaceCard onPress={onEdit}>
-        <Column gap="xs">
-          <AppText variant="label" color="textSubtle">
-            Note
-          </AppText>
-          <AppText>{note}</AppText>
-        </Column>
-      </SurfaceCard>
-    );
-  }
-  return onEdit ? (
-    <RowGroup>
-      <ListRow
-        leading={<AppIcon name="create-outline" color="textSubtle" />}
-        title="Add a note"
-        titleVariant="body"
-        titleColor="textSubtle"
-        onPress={onEdit}
-      />
-    </RowGroup>
-  ) : null;
-};
 
 /** The body of the workout summary and of a saved log. `report` is the data of `useWorkoutReport`. */
 const WorkoutReport = ({
@@ -90,9 +64,9 @@ const WorkoutReport = ({
               />
             }
             title={exercise.name}
-            subtitle={getExerciseSets(log, exercise.id)
-              .map(set => formatSet(set, { isCompact: true }))
-              .join(' · ')}
+            subtitle={joinDetails(
+              getExerciseSets(log, exercise.id).map(set => formatSet(set, { isCompact: true })),
+            )}
             subtitleLineLimit={0}
             onPress={() => openHistory(exercise.id)}
           />
