@@ -17,7 +17,7 @@ const startWorkout = async (page, exerciseNames = []) => {
 };
 
 const startPlanDay = async page => {
-  await page.getByText('Push day').click();
+  await pressButton(page, /^Push day/);
   await pressButton(page, 'Start Push day');
   await page.getByText('Coach’s target').first().waitFor();
 };

@@ -15,7 +15,7 @@ const ExpiredLinkNotice = () => {
       <InlineNotice
         tone="danger"
         icon="time-outline"
-        message={`${expiredNames.join(' and ')} stopped syncing. Sign in again.`}
+        message={`${expiredNames.join(' and ')} stopped syncing.`}
         actions={[{ label: 'Reconnect', onPress: () => navigation.navigate('Connections') }]}
       />
     </View>

@@ -94,7 +94,7 @@ const PersonalBestList = ({ memberId, onStartWorkout }) => {
               message={
                 onStartWorkout
                   ? 'Log your first workout to set the numbers you’ll be chasing.'
-                  : 'They appear here after the first logged workout.'
+                  : 'They appear here once your client logs their first workout.'
               }
               action={
                 onStartWorkout && {
