@@ -94,6 +94,7 @@ const scenes = [
     prepare: async page => {
       await beatBenchPressBest(page);
       await pressButton(page, 'Minimize workout');
+      await pressButton(page, 'Back');
     },
   },
   {

@@ -22,7 +22,7 @@ const addLargeMeal = async page => {
   await pressButton(page, 'Save');
 };
 
-const findFirstEntry = page => page.getByText(/ g · P/).first();
+const findFirstEntry = page => page.getByText(/\sg\s· P/).first();
 
 const swipeFirstEntry = async page => {
   await findFirstEntry(page).hover();

@@ -11,14 +11,17 @@ import LatestAnnouncements from '../announcements/LatestAnnouncements';
 import NextWorkoutCard from './NextWorkoutCard';
 import TodayNutrition from './TodayNutrition';
 
-// Below this width, the full label of the pass button leaves no room for the greeting.
+// In a narrower window or beside a longer name, the pass button's full label truncates the greeting.
 const MIN_FULL_LABEL_WIDTH = 360;
+const MAX_FULL_LABEL_NAME_LENGTH = 6;
 
 const MemberHomeScreen = ({ navigation }) => {
   const firstName = getFirstName(useCurrentUser().name);
   const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const refetchActiveQueries = useRefetchActiveQueries();
+  const hasFullLabel =
+    width / fontScale >= MIN_FULL_LABEL_WIDTH && firstName.length <= MAX_FULL_LABEL_NAME_LENGTH;
 
   const actions = (
     <>
@@ -26,7 +29,7 @@ const MemberHomeScreen = ({ navigation }) => {
         isCompact
         variant="tonal"
         icon="qr-code-outline"
-        label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Pass' : 'Show pass'}
+        label={hasFullLabel ? 'Show pass' : 'Pass'}
         accessibilityLabel="Show pass"
         onPress={() => navigation.navigate('Pass')}
       />
