@@ -13,7 +13,7 @@ const PhotoSection = ({ memberId, onAdd, onEdit }) => {
       title="No photos yet"
       message={
         onAdd
-          ? 'See what the scale can’t show. Photos stay private to you and your coach.'
+          ? 'See your body change. Only you and your coach have access.'
           : 'Photos appear here once your client adds one.'
       }
       action={onAdd && { label: 'Add a photo', icon: 'add', onPress: onAdd }}
