@@ -49,8 +49,8 @@ async def test_camera_photo_is_stored_upright_without_metadata_within_2_mb(membe
     image = Image.open(BytesIO(content))
     assert len(photo) >= 5_000_000
     assert len(content) <= 2_000_000
-    assert image.size == (1536, 2048)
-    assert image.getpixel((1500, 30)) == pytest.approx((255, 0, 0), abs=5)
+    assert image.size == (1500, 2000)
+    assert image.getpixel((1470, 30)) == pytest.approx((255, 0, 0), abs=5)
     assert dict(image.getexif()) == {}
 
 
