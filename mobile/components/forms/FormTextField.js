@@ -9,12 +9,14 @@ const FormTextField = ({
   label,
   hint,
   formatValue = value => value ?? '',
+  isErrorHidden = false,
   style,
   ...inputProps
 }) => {
   const { field, fieldState } = useController({ name });
+  const errorMessage = isErrorHidden ? null : fieldState.error?.message;
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+    <FieldFrame label={label} hint={hint} errorMessage={errorMessage} style={style}>
       <TextBox
         ref={field.ref}
         label={label}

@@ -16,7 +16,7 @@ const SectionHeading = ({ title, detail, action }) => (
         {detail}
       </AppText>
     ) : null}
-    {action && <LinkButton {...action} />}
+    {action && <LinkButton {...action} style={styles.action} />}
   </Row>
 );
 
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   withoutAction: { marginTop: spacing.sm },
   // Offsets the link's touch target so that both forms occupy the same height.
   withAction: { marginTop: -3, marginBottom: -11 },
+  action: { alignItems: 'flex-end' },
 });
 
 export default SectionHeading;

@@ -6,7 +6,7 @@ import Row from '../layout/Row';
 import AppIcon from '../primitives/AppIcon';
 import AppText from '../primitives/AppText';
 
-const OfflineBanner = ({ message = 'You’re offline. Showing what’s saved on this phone.' }) => {
+const OfflineBanner = ({ message = 'You’re offline. Showing what’s saved.' }) => {
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
 

@@ -12,13 +12,14 @@ const CONFIRMATION = {
 };
 
 /** Confirms before the screen closes with unsaved changes. Returns a function that disables this. */
-export const useDiscardConfirmation = hasUnsavedChanges => {
+export const useDiscardConfirmation = (hasUnsavedChanges, dialogOverrides) => {
   const navigation = useNavigation();
   const { dialogs } = useAdapters();
   const isSkippedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSkippedRef.current || (await dialogs.confirmAction(CONFIRMATION))) {
+    const confirmation = { ...CONFIRMATION, ...dialogOverrides };
+    if (isSkippedRef.current || (await dialogs.confirmAction(confirmation))) {
       navigation.dispatch(data.action);
     }
   });

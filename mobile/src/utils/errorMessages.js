@@ -1,4 +1,4 @@
-const DEFAULT_MESSAGE = 'Something went wrong on our side. Please try again.';
+const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
 const COMMON_MESSAGES = {
   network_error: 'We can’t reach the club right now. Check your connection and try again.',

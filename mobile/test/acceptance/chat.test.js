@@ -157,6 +157,19 @@ it('shows the coach an unread count until the notification opens the thread', as
   expect(await screen.findByLabelText('Chats tab')).toBeOnTheScreen();
 });
 
+it('asks before leaving a thread with an unsent photo', async () => {
+  const device = await launchSignedInApp(server, coach);
+  await device.openLink(`topset://clients/${member.id}/chat`);
+  await pressButton('Attach a photo');
+  await pressButton('Choose from library');
+  await screen.findByText('Photo attached');
+
+  await pressButton('Back');
+  await device.answerDialog('Keep editing');
+
+  expect(screen.getByText('Photo attached')).toBeOnTheScreen();
+});
+
 it('keeps an over-long text whole and disables Send', async () => {
   await openMemberChat();
 

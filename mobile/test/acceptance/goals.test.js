@@ -71,6 +71,22 @@ describe('goals', () => {
     expect(await screen.findByText('Now 122.5 kg est. 1RM')).toBeOnTheScreen();
   });
 
+  it('takes a time target as minutes and seconds', async () => {
+    await launchOnProgress(server, 'goals');
+    await pressButton('Set a goal');
+    await pressButton('Personal best');
+    await pressButton(/^Exercise:/);
+    await fillField('Search exercises', 'Plank');
+    await pressButton('Plank');
+
+    await fillField('Start seconds', '45');
+    await fillField('Target minutes', '2');
+    await fillField('Target seconds', '30');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Plank to 2:30')).toBeOnTheScreen();
+  });
+
   it('rejects a direction that contradicts the start and the target', async () => {
     await launchOnProgress(server, 'goals');
     await fillNewGoal('90', '80');

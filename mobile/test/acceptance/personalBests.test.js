@@ -20,7 +20,7 @@ describe('personal bests', () => {
 
     expect(screen.getByText('Bench press · 122.5 kg est. 1RM (+5.8)')).toBeOnTheScreen();
     await pressText('New personal best!');
-    expect(await screen.findByText('Best estimated 1RM')).toBeOnTheScreen();
+    expect(await screen.findByText('Best est. 1RM')).toBeOnTheScreen();
     expect(screen.getByText('122.5 kg')).toBeOnTheScreen();
     await waitFor(async () =>
       expect((await api.get('/personal-bests')).items).toMatchObject([{ value: 122.5 }]),

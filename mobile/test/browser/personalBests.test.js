@@ -25,6 +25,6 @@ it('shows a member who logs bench press 105 kg × 5 the toast, and 122.5 in hist
 
   const chart = page.getByRole('img', { name: /^Bench press/ });
   assert.match(await chart.getAttribute('aria-label'), /122\.5 kg/);
-  assert.ok(await page.getByText('Best estimated 1RM').isVisible());
+  assert.ok(await page.getByText('Best est. 1RM').isVisible());
   assert.deepEqual(errors, []);
 });

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import { formatDayInline, formatShortDate } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
 
 const COUNTDOWN_DAY_COUNT = 14;
 
@@ -20,9 +21,9 @@ const formatMembershipEnd = (endDate, today) => {
   return `ends ${['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`}`;
 };
 
-/** "Monthly · ends in 4 days". No-break spaces keep the second part on one line. */
+/** "Monthly · ends in 4 days" */
 export const formatMembershipSummary = ({ planName, endDate }, today) =>
-  `${planName} · ${formatMembershipEnd(endDate, today).replaceAll(' ', '\u00a0')}`;
+  `${planName} · ${preventLineBreaks(formatMembershipEnd(endDate, today))}`;
 
 export const formatAccountSummary = ({ role, isActive, membership, invitation }, today) => {
   if (isActive && invitation) {

@@ -1,4 +1,5 @@
 import fieldLimits from '../../api/fieldLimits.json';
+import { createDurationParser } from '../durationInput';
 import { createNumberParser, createTextParser } from '../fieldParsers';
 import { parseDecimalInput } from '../numberInput';
 import { formatGoalValue, getGoalSubject } from './goals';
@@ -8,7 +9,7 @@ const LIMITS = fieldLimits.GoalInput;
 
 const EXERCISE_METRICS = {
   est1rm: { noun: 'an estimated 1RM', unit: 'kg' },
-  maxTime: { noun: 'a time', unit: 'sec', isInteger: true },
+  maxTime: { isDuration: true },
   maxDistance: { noun: 'a distance', unit: 'm', isInteger: true },
 };
 
@@ -26,7 +27,7 @@ export const NEW_GOAL_INPUTS = {
 const getMetric = ({ type, bodyMetric, exercise }) =>
   type === 'measurement' ? bodyMetric : (exercise?.metric ?? 'est1rm');
 
-/** The `{noun, unit, isInteger?, minimum, maximum}` of the start and target fields. */
+/** The `{minimum, maximum, noun?, unit?, isInteger?, isDuration?}` of the start and target fields. */
 export const getValueFormat = inputs => {
   const metric = getMetric(inputs);
   return {
@@ -35,7 +36,11 @@ export const getValueFormat = inputs => {
   };
 };
 
-const parseGoalValue = (input, inputs) => createNumberParser(getValueFormat(inputs))(input);
+const parseGoalValue = (input, inputs) => {
+  const format = getValueFormat(inputs);
+  const createParser = format.isDuration ? createDurationParser : createNumberParser;
+  return createParser(format)(input);
+};
 
 export const GOAL_PARSERS = {
   exercise: (exercise, { type }) =>

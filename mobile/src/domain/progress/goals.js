@@ -1,10 +1,10 @@
 import moment from 'moment';
 
 import { formatDayInline } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
 import { formatMetricValue, formatResult, METRIC_FORMATS } from '../workouts/formatting';
 import { BODY_METRICS, formatMeasurement } from './measurements';
 
-const NO_BREAK_SPACE = '\u00A0';
 const STATUS_ORDER = ['active', 'achieved', 'abandoned'];
 
 export const sortGoalsByStatus = goals =>
@@ -45,5 +45,5 @@ export const describeGoalState = (goal, today) => {
   }
   const preposition = isGoalOverdue(goal, today) ? 'was due' : 'by';
   const deadlineText = `${preposition} ${formatDayInline(goal.deadline)}`;
-  return `${describeCurrentValue(goal)} · ${deadlineText.replaceAll(' ', NO_BREAK_SPACE)}`;
+  return `${describeCurrentValue(goal)} · ${preventLineBreaks(deadlineText)}`;
 };

@@ -13,7 +13,7 @@ const splitDistance = meters =>
 export const METRIC_FORMATS = {
   est1rm: {
     label: 'Est. 1RM',
-    bestLabel: 'Best estimated 1RM',
+    bestLabel: 'Best est. 1RM',
     icon: 'barbell',
     splitValue: kg => ({ value: formatNumber(kg), unit: 'kg' }),
     formatAxisValue: kg => formatNumber(kg),
