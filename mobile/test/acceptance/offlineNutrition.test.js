@@ -23,7 +23,7 @@ import {
 const server = setUpServer();
 
 const chooseFormDate = async (device, date) => {
-  await pressButton(/^Day:/);
+  await pressButton(/^Date:/);
   await device.pickDate(date);
 };
 
