@@ -42,7 +42,7 @@ class EncodedImage:
 
 
 def decode_image(file: BinaryIO) -> Image.Image:
-    """Return the upright RGBA image in `file`, scaled down to MAX_EDGE_PIXELS."""
+    """Return the upright RGB or RGBA image in `file`, scaled down to MAX_EDGE_PIXELS."""
     try:
         with Image.open(file, formats=INPUT_FORMATS) as source:
             # Only the header has been read at this point.
@@ -51,11 +51,11 @@ def decode_image(file: BinaryIO) -> Image.Image:
                 raise Image.DecompressionBombError
             is_landscape = source.width > source.height
             source.draft(None, (MIN_REDUCED_EDGE_PIXELS, 1) if is_landscape else (1, MIN_REDUCED_EDGE_PIXELS))
-            # Scaling an opaque image before its conversion avoids two copies at full size.
+            source.load()
+            # An opaque image needs no conversion, which would copy it at full size.
             is_opaque_rgb = source.mode == "RGB" and not source.has_transparency_data
             image = source if is_opaque_rgb else source.convert("RGBA")
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-            image = image.convert("RGBA")
         transposition = TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
         return image if transposition is None else image.transpose(transposition)
     except Image.DecompressionBombError as error:
@@ -69,7 +69,7 @@ def decode_image(file: BinaryIO) -> Image.Image:
 def flatten_to_srgb(image: Image.Image) -> Image.Image:
     """Copy the pixels onto a new white image, which drops the transparency and all metadata."""
     canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
+    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
     if icc_profile := image.info.get("icc_profile"):
         # A grayscale, CMYK or damaged profile does not apply to RGB pixels, which then stay as decoded.
         with suppress(ImageCms.PyCMSError):
@@ -88,6 +88,7 @@ def encode_jpeg(image: Image.Image, quality: int = INITIAL_JPEG_QUALITY) -> byte
 
 def encode_image(file: BinaryIO) -> EncodedImage:
     image = flatten_to_srgb(decode_image(file))
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
-    return EncodedImage(encode_jpeg(image), encode_jpeg(thumbnail), image.width, image.height)
+    content = encode_jpeg(image)
+    width, height = image.size
+    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    return EncodedImage(content, encode_jpeg(image), width, height)
