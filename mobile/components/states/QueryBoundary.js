@@ -1,4 +1,4 @@
-import { isAccessDeniedError } from '../../src/api/errors';
+import { useAccessError } from '../../src/hooks/useAccessError';
 import { getErrorMessage } from '../../src/utils/errorMessages';
 import ScrollContent from '../layout/ScrollContent';
 import AccessErrorState from './AccessErrorState';
@@ -13,8 +13,9 @@ import Skeleton from './Skeleton';
  */
 const QueryBoundary = ({ query, subject, skeleton, placeholder, isInline = false, children }) => {
   const { data, error, refetch } = query;
+  const accessError = useAccessError(query);
 
-  if (isAccessDeniedError(error)) {
+  if (accessError) {
     return <AccessErrorState />;
   }
   if (data !== undefined) {

@@ -10,6 +10,7 @@ import { buildMemberKey } from '../../offline/queryKeys';
 import { UNCACHED_OPTIONS } from '../../offline/queryPersistence';
 import { sumBy } from '../../utils/numbers';
 import { combineQueries } from '../combineQueries';
+import { useAccessError } from '../useAccessError';
 import { useQueuedWrites } from '../useQueuedWrites';
 import { useQueuedMessages } from './useQueuedMessages';
 
@@ -45,5 +46,7 @@ export const useClientThread = memberId => {
     queryFn: () => fetchThreads(api, memberId),
     ...UNCACHED_OPTIONS,
   });
-  return combineQueries([query], listedThread ?? query.data?.[0]);
+  // The thread list can still hold a thread whose member was just reassigned.
+  const thread = useAccessError(query) ? undefined : (listedThread ?? query.data?.[0]);
+  return combineQueries([query], thread);
 };
