@@ -24,8 +24,8 @@ async def wait_for_subscribers(redis_url, expected_count):
 def worker_urls(app):
     settings = app.state.settings
     assert settings.redis_url, "REDIS_URL must be set to the address of a Redis server"
-    with start_server_process(settings) as first_port, start_server_process(settings) as second_port:
-        yield [f"http://127.0.0.1:{port}" for port in (first_port, second_port)]
+    with start_server_process(settings) as first_worker, start_server_process(settings) as second_worker:
+        yield [f"http://127.0.0.1:{worker.port}" for worker in (first_worker, second_worker)]
 
 
 @pytest.fixture
